@@ -1,0 +1,5 @@
+/** What a script started by `runOnHermes` has in place of standard input and output. */
+const host = globalThis as unknown as { INPUT_JSON: string; print: (line: string) => void };
+
+export const input = <Input>(): Input => JSON.parse(host.INPUT_JSON) as Input;
+export const print = (line: string): void => host.print(line);
