@@ -17,7 +17,7 @@ export interface Job extends JobInput {
   createdAt: string;
   updatedAt: string;
   /** Kept here so that the Jobs list reads no runs. */
-  lastRun: Pick<Plan, 'boardsNeeded' | 'yieldPct'> | null;
+  lastRun: Pick<Run, 'number' | 'boardsNeeded' | 'yieldPct'> | null;
 }
 
 export interface Piece {

@@ -38,11 +38,10 @@ function readBoardsOnHand(typed: string, cuts: Cut[]): FieldReading<number | nul
   return { value: count, error: null };
 }
 
-/** `readList` lets a caller that reads on every keystroke remember its last list. */
-export function readJob(input: JobInput, readList: typeof readCutList = readCutList): JobReading {
+export function readJob(input: JobInput): JobReading {
   const stock = readLengthField('stock', input.stock);
   const kerf = readLengthField('kerf', input.kerf);
-  const list = readList(input.list, stock.value);
+  const list = readCutList(input.list, stock.value);
   const onHand = readBoardsOnHand(input.boardsOnHand, list.cuts);
 
   const errors: InputError[] = [];

@@ -1,0 +1,43 @@
+import { Slot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { useFontsSettled } from '@/components/fonts';
+import { SchemeContext } from '@/components/theme';
+import { Toast } from '@/components/toast';
+import { createAppStore } from '@/features/state/app-store';
+import { AppStoreContext } from '@/features/state/hooks';
+import { services } from '@/infrastructure/services';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const [app] = useState(() => createAppStore(services));
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const fontsSettled = useFontsSettled();
+  const ready = useStore(app.state, (state) => state.ready) && fontsSettled;
+  const toast = useStore(app.state, (state) => state.toast);
+  const hideToast = useCallback(() => app.actions.notify(null), [app]);
+
+  useEffect(() => void app.actions.start(), [app]);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <AppStoreContext value={app}>
+      <SchemeContext value={scheme}>
+        <GestureHandlerRootView>
+          <StatusBar style="auto" />
+          <Slot />
+          {toast && <Toast toast={toast} onExpire={hideToast} />}
+        </GestureHandlerRootView>
+      </SchemeContext>
+    </AppStoreContext>
+  );
+}

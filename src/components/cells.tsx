@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { Text } from './text';
+import { makeStyles, SPACE } from './theme';
+import { Touchable } from './touchable';
+
+/** A ruled grid inside a ticket. The rules are the gaps, so they stay right however the cells wrap. */
+function Cells(props: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <View {...props} style={styles.grid} />;
+}
+
+export interface Figure {
+  name: string;
+  value: string;
+}
+
+export function FigureCells({ figures }: { figures: Figure[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Cells>
+      {figures.map(({ name, value }) => (
+        <View key={name} accessible style={styles.figure}>
+          <Text variant="label">{name}</Text>
+          <Text variant="figure">{value}</Text>
+        </View>
+      ))}
+    </Cells>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  title: string;
+  note?: string;
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  current: Value | null;
+  onChoose(choice: Choice<Value>): void;
+}
+
+/** One of a few, the current one inverted. */
+export function ChoiceCells<Value>({ label, choices, current, onChoose }: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Cells role="radiogroup" aria-label={label}>
+      {choices.map((choice) => {
+        const chosen = choice.value === current;
+        return (
+          <Touchable
+            key={choice.title}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={[choice.title, choice.note].join(' ').trim()}
+            filled={chosen}
+            onPress={() => onChoose(choice)}
+            style={[styles.choice, chosen && styles.chosen]}
+          >
+            <Text variant="strong" tone={chosen ? 'paper' : 'ink'}>
+              {choice.title}
+            </Text>
+            {choice.note !== undefined && (
+              <Text variant="small" tone={chosen ? 'paper' : 'muted'}>
+                {choice.note}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
+    </Cells>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, paddingTop: 1, backgroundColor: colors.rule },
+  figure: {
+    flexGrow: 1,
+    minWidth: '33%',
+    padding: SPACE.s,
+    paddingLeft: SPACE.m,
+    backgroundColor: colors.paper,
+  },
+  choice: { flexGrow: 1, minWidth: '24.6%', alignItems: 'center', padding: 2, backgroundColor: colors.paper },
+  chosen: { backgroundColor: colors.accent },
+}));

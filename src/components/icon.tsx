@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Tone } from './text';
+import { useColors } from './theme';
+
+const PATHS = {
+  back: 'M15 5l-7 7 7 7',
+  next: 'M9 5l7 7-7 7',
+  backspace: 'M8 5h13v14H8l-6-7zM11.5 9.5l5 5m0-5l-5 5',
+  box: 'M4 4h16v16H4z',
+  ticked: 'M4 4h16v16H4zM8 12l3 3 5-6',
+  jobs: 'M3 4h18v5H3zM3 15h18v5H3zM14 4v5M9 15v5M16 15v5',
+  settings: 'M3 7h10m6 0h2M3 17h2m6 0h10M13 4h6v6h-6zM5 14h6v6H5z',
+  trash: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13M10 11v5m4-5v5',
+};
+
+export type IconName = keyof typeof PATHS;
+
+export function Icon({ name, tone = 'ink' }: { name: IconName; tone?: Tone }): ReactElement {
+  const colors = useColors();
+  return (
+    <Svg width={24} height={24} viewBox="0 0 24 24" aria-hidden>
+      <Path d={PATHS[name]} stroke={colors[tone]} strokeWidth={2} strokeLinecap="square" fill="none" />
+    </Svg>
+  );
+}

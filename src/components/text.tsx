@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+
+import { FONT, makeStyles } from './theme';
+
+const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
+
+const variants = StyleSheet.create({
+  title: { fontFamily: FONT.slab, fontSize: 22 },
+  figure: { fontFamily: FONT.slab, fontSize: 18, ...tabular },
+  body: { fontFamily: FONT.regular, fontSize: 16 },
+  strong: { fontFamily: FONT.strong, fontSize: 16 },
+  small: { fontFamily: FONT.regular, fontSize: 14 },
+  label: { fontFamily: FONT.strong, fontSize: 12, letterSpacing: 0.8, textTransform: 'uppercase' },
+});
+
+const useTones = makeStyles((colors) => ({
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  danger: { color: colors.danger },
+  paper: { color: colors.paper },
+  onWood: { color: colors.onWood },
+}));
+
+export type Tone = keyof ReturnType<typeof useTones>;
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+}
+
+export function Text({
+  variant = 'body',
+  tone = variant === 'label' ? 'muted' : 'ink',
+  style,
+  ...rest
+}: Props): ReactElement {
+  const tones = useTones();
+  return <NativeText {...rest} style={[variants[variant], tones[tone], style]} />;
+}
+
+/** A section's heading, under the screen's title. */
+export function Heading(props: Props): ReactElement {
+  return <Text variant="figure" role="heading" aria-level={2} {...props} />;
+}

@@ -1,0 +1,62 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+export type Scheme = 'light' | 'dark';
+
+const light = {
+  ground: '#E9DCC3',
+  paper: '#FCF8EE',
+  ink: '#16241C',
+  muted: '#4A5347',
+  border: '#2B382F',
+  rule: '#CDC0A2',
+  accent: '#14573A',
+  tint: '#DDEBD9',
+  danger: '#9A1F14',
+  wood: '#E8C58A',
+  onWood: '#16241C',
+  scrim: '#000000A0',
+};
+
+export type Colors = typeof light;
+
+export const COLORS: Record<Scheme, Colors> = {
+  light,
+  dark: {
+    ...light,
+    ground: '#15130F',
+    paper: '#24211A',
+    ink: '#F1E8D4',
+    muted: '#BDB39C',
+    border: '#8C836D',
+    rule: '#453F32',
+    accent: '#86D6A8',
+    tint: '#1E3528',
+    danger: '#FFA396',
+    wood: '#D2AC6C',
+  },
+};
+
+export const FONT = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', slab: 'RobotoSlab_700Bold' };
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
+export const TOUCH = 48;
+export const BOX = { borderWidth: 1.5, borderRadius: 2 };
+/** Content stops growing here on a tablet or a desktop. */
+export const MAX_WIDTH = 640;
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export const useColors = (): Colors => COLORS[use(SchemeContext)];
+
+/** Builds a style sheet once for each scheme, and returns the hook that picks one. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(COLORS.light)),
+    dark: StyleSheet.create(build(COLORS.dark)),
+  };
+  return function useStyles() {
+    return sheets[use(SchemeContext)];
+  };
+}

@@ -1,0 +1,89 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { makeStyles, SPACE, TOUCH } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
+import { formatTime } from '@/features/core/dates';
+import { formatLength, type DisplayMode } from '@/features/core/length/format';
+import type { Run } from '@/features/core/model';
+import { describeStock, describeSupply } from '@/features/core/run/describe';
+import { countOf, formatPercent, withCommas } from '@/features/core/words';
+import { go } from '@/navigation/links';
+
+interface Props {
+  run: Run;
+  mode: DisplayMode;
+  picked: boolean;
+  onPick(runId: string): void;
+}
+
+export const RunRow = memo(function RunRow({ run, mode, picked, onPick }: Props): ReactElement {
+  const styles = useStyles();
+  const figures = [
+    ['Boards', withCommas(run.boardsNeeded)],
+    ['Yield', formatPercent(run.yieldPct)],
+    ['Waste', formatLength(run.waste, mode)],
+    ['Kerf loss', formatLength(run.kerfLoss, mode)],
+  ];
+  const inputs = [countOf(run.pieceCount, 'piece'), describeStock(run, mode), describeSupply(run)];
+  return (
+    <View style={[styles.row, picked && styles.picked]}>
+      <Touchable
+        role="checkbox"
+        aria-checked={picked}
+        aria-label={`Pick run ${run.number}`}
+        onPress={() => onPick(run.id)}
+        style={styles.pick}
+      >
+        <Icon name={picked ? 'ticked' : 'box'} tone={picked ? 'accent' : 'ink'} />
+      </Touchable>
+      <Touchable
+        accessibilityHint="Opens its results"
+        onPress={() => go.toPastRun(run.jobId, run.id)}
+        style={styles.open}
+      >
+        <View style={styles.title}>
+          <Text variant="strong" style={styles.titleText}>
+            Run {run.number} · {formatTime(run.createdAt)}
+          </Text>
+          <Icon name="next" tone="muted" />
+        </View>
+        <Text variant="small" tone="muted">
+          {inputs.filter((input) => input !== null).join(' · ')}
+        </Text>
+        <View style={styles.figures}>
+          {figures.map(([name, value], column) => (
+            <View key={name} style={column < 2 ? styles.narrow : styles.wide}>
+              <Text variant="small" tone="muted">
+                {name}
+              </Text>
+              <Text variant="figure" style={styles.value}>
+                {value}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    backgroundColor: colors.paper,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  picked: { backgroundColor: colors.tint },
+  pick: { width: TOUCH, alignItems: 'center' },
+  open: { flex: 1, gap: 2, paddingVertical: SPACE.s, paddingRight: SPACE.s },
+  title: { flexDirection: 'row', alignItems: 'center' },
+  titleText: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, marginTop: SPACE.xs },
+  narrow: { minWidth: '20%' },
+  wide: { flexGrow: 1, minWidth: '26%' },
+  value: { fontSize: 16 },
+}));

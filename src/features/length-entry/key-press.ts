@@ -1,0 +1,37 @@
+export interface Selection {
+  start: number;
+  end: number;
+}
+
+export type Key = { type: 'character' | 'fraction' | 'unit'; text: string } | { type: 'backspace' | 'clear' };
+
+const UNIT_AT_END = /(?:["']| ?mm)$/;
+const FRACTION_AT_END = /\d+\/\d*$/;
+
+/** The text before the caret once a key has acted on it. */
+function typeKey(before: string, key: Key): string {
+  switch (key.type) {
+    case 'clear':
+      return '';
+    case 'backspace':
+      return before.replace(/ ?mm$|[^]$/u, '');
+    case 'unit':
+      return before.trimEnd().replace(UNIT_AT_END, '') + key.text;
+    case 'fraction': {
+      // A second fraction corrects the first, and none can follow an inch mark.
+      const whole = before.replace(/"$/, '').replace(FRACTION_AT_END, '');
+      return /[\d']$/.test(whole) ? `${whole} ${key.text}` : whole + key.text;
+    }
+    case 'character':
+      return before + key.text;
+  }
+}
+
+/** What a key of the tape keypad does to a field's text. */
+export function pressKey(text: string, { start, end }: Selection, key: Key): { text: string; caret: number } {
+  if (key.type === 'backspace' && start < end)
+    return { text: text.slice(0, start) + text.slice(end), caret: start };
+  // As on a calculator, a unit applies to the number on show and does not replace it.
+  const before = typeKey(text.slice(0, key.type === 'unit' ? end : start), key);
+  return { text: key.type === 'clear' ? '' : before + text.slice(end), caret: before.length };
+}

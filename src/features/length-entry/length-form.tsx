@@ -1,0 +1,80 @@
+import {
+  createContext,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Platform, useWindowDimensions, type View } from 'react-native';
+
+import { FormList, type FormListHandle, type FormListProps } from '@/components/form-list';
+
+import { Keypad, type KeypadTarget } from './keypad';
+
+interface ActiveField extends KeypadTarget {
+  /** The field with its message. */
+  view(): View | null;
+}
+
+interface KeypadDock {
+  open(field: ActiveField): void;
+  close(name: KeypadTarget['name']): void;
+  reveal(view: View | null): void;
+}
+
+export const KeypadContext = createContext<KeypadDock | null>(null);
+
+/** Under this height, at normal text size, a footer above the keypad would squeeze out the field. */
+const HEIGHT_FOR_BOTH = 700;
+
+/** A form with length fields. The keypad takes its own room under the form, so it covers nothing. */
+export function LengthForm<Item>({
+  ref,
+  footer,
+  onLayout,
+  ...list
+}: FormListProps<Item> & { footer?: ReactNode }): ReactElement {
+  const form = useRef<FormListHandle>(null);
+  const [active, setActive] = useState<ActiveField | null>(null);
+  const { height, fontScale } = useWindowDimensions();
+
+  const dock = useMemo<KeypadDock & FormListHandle>(
+    () => ({
+      open: setActive,
+      close: (name) => setActive((field) => (field?.name === name ? null : field)),
+      reveal: (view, to?: 'top') => form.current?.reveal(view, to),
+    }),
+    [],
+  );
+  useImperativeHandle(ref, () => dock);
+
+  useEffect(() => {
+    if (!active) return;
+    dock.reveal(active.view());
+    if (Platform.OS !== 'android') return;
+    // Back closes the keypad first, as it would the system's keyboard.
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      active.done();
+      return true;
+    });
+    return () => listener.remove();
+  }, [active, dock]);
+
+  return (
+    <KeypadContext value={dock}>
+      <FormList
+        {...list}
+        ref={form}
+        onLayout={(event) => {
+          if (active) dock.reveal(active.view());
+          onLayout?.(event);
+        }}
+      />
+      {(!active || height / fontScale >= HEIGHT_FOR_BOTH) && footer}
+      {active && <Keypad target={active} />}
+    </KeypadContext>
+  );
+}

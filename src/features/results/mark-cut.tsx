@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/layout';
+import { page } from '@/components/screen';
+import { Text } from '@/components/text';
+import { describeBoards } from '@/features/core/run/describe';
+import type { BoardGroup } from '@/features/core/run/layout';
+
+export type Mark = (group: BoardGroup, isCut: boolean) => void;
+
+interface Props {
+  group: BoardGroup;
+  cutCount: number;
+  /** Null for a past run, which is read-only. */
+  onMark: Mark | null;
+}
+
+/** A tick box for one board; for identical boards, a count that goes up and down by one. */
+export function MarkCut({ group, cutCount, onMark }: Props): ReactElement | null {
+  const done = cutCount === group.count;
+  const progress = (
+    <Text variant="strong" tone={done ? 'accent' : 'ink'} aria-live="polite" style={page.grow}>
+      {cutCount} of {group.count} cut
+    </Text>
+  );
+  if (!onMark) return cutCount > 0 ? progress : null;
+
+  const boards = describeBoards(group).toLowerCase();
+  const mark = {
+    title: 'Mark cut',
+    'aria-label': `Mark cut, ${boards}`,
+    leading: <Icon name={done ? 'ticked' : 'box'} tone={done ? 'accent' : 'ink'} />,
+  };
+  if (group.count === 1)
+    return <Button {...mark} role="checkbox" aria-checked={done} onPress={() => onMark(group, !done)} />;
+  return (
+    <Row style={styles.group}>
+      {progress}
+      {cutCount > 0 && (
+        <Button title="Untick" aria-label={`Untick one of ${boards}`} onPress={() => onMark(group, false)} />
+      )}
+      <Button {...mark} disabled={done} onPress={() => onMark(group, true)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ group: { width: '100%', justifyContent: 'flex-end' } });

@@ -1,0 +1,59 @@
+import { describeBoards, describeOffcut, describePiece } from '@/features/core/run/describe';
+import { countPieces, type BoardGroup, type PieceCount } from '@/features/core/run/layout';
+import { factsOf, headlineOf, type Report } from '@/features/core/run/report';
+import { countOf } from '@/features/core/words';
+
+import { barShape } from './bar-shape';
+
+const BAR = { width: 700, height: 26, fontSize: 12 };
+
+// Borders and SVG only: iOS prints no CSS backgrounds.
+const STYLE = `
+@page { margin: 0.5in }
+body { margin: 0; font: 11pt/1.35 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere }
+h1, h2, p { margin: 0 0 3pt }
+h1 { font-size: 15pt }
+h2 { font-size: 13pt; margin-top: 12pt; break-after: avoid }
+.count { font-size: 22pt; font-weight: bold }
+header { margin-bottom: 10pt }
+section { padding: 6pt 0 4pt; border-top: 0.75pt solid #000; break-inside: avoid }
+svg { display: block; width: 100%; margin-bottom: 3pt }
+.offcut { float: right }
+.tick { display: inline-block; width: 11pt; height: 11pt; margin-right: 5pt; border: 1pt solid #000; vertical-align: -2pt }
+.cut { display: inline-block; margin-right: 20pt }`;
+
+const escape = (text: string): string => text.replace(/[&<>"']/g, (char) => `&#${char.charCodeAt(0)};`);
+
+const cutsHtml = (pieces: PieceCount[], { mode }: Report): string =>
+  `<p>${pieces.map((piece) => `<span class="cut">${escape(describePiece(piece, mode))}</span>`).join(' ')}</p>`;
+
+function barHtml({ board }: BoardGroup, report: Report): string {
+  const { kerfs, hatch, labels } = barShape(board, report, BAR, report.mode);
+  const texts = labels.map(
+    ({ x, width, text }) => `<text x="${x + width / 2}" y="17">${escape(text)}</text>`,
+  );
+  return `<svg viewBox="0 0 ${BAR.width} ${BAR.height}" font-size="${BAR.fontSize}" text-anchor="middle">
+<g fill="none" stroke="#000"><path d="${hatch}" stroke-width="0.6"/><path d="${kerfs}" stroke-width="1.5"/>
+<rect width="${BAR.width}" height="${BAR.height}" stroke-width="2"/></g>${texts.join('')}</svg>`;
+}
+
+function groupHtml(group: BoardGroup, report: Report): string {
+  const { board, count } = group;
+  return `<section><p><span class="offcut">${escape(describeOffcut(board, report.mode))}</span>
+<b>${describeBoards(group)}${count > 1 ? ` ×${count}` : ''}</b> &nbsp; ${'<span class="tick"></span>'.repeat(count)}</p>
+${barHtml(group, report)}${cutsHtml(countPieces(board.pieces), report)}</section>`;
+}
+
+/** The cut sheet, in black and white. */
+export function printHtml(title: string, report: Report): string {
+  const facts = factsOf(report).map((fact) => `<p>${escape(fact)}</p>`);
+  const materials = report.layout.map(
+    ({ heading, boardCount, groups }) =>
+      (heading === null ? '' : `<h2>${escape(heading)}: ${countOf(boardCount, 'board')}</h2>`) +
+      groups.map((group) => groupHtml(group, report)).join(''),
+  );
+  const unplaced = report.unplaced.length > 0 ? `<h2>Unplaced</h2>${cutsHtml(report.unplaced, report)}` : '';
+  return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${escape(title)}</title><style>${STYLE}</style></head>
+<body><header><h1>${escape(title)}</h1><p class="count">${headlineOf(report)}</p>${facts.join('')}</header>
+${materials.join('')}${unplaced}</body></html>`;
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FigureCells } from '@/components/cells';
+import { Row, Ticket } from '@/components/layout';
+import { Text } from '@/components/text';
+import { makeStyles, SPACE } from '@/components/theme';
+import { countOf, withCommas } from '@/features/core/words';
+import type { Report } from '@/features/core/run/report';
+
+export function RunSummary({ report }: { report: Report }): ReactElement {
+  const styles = useStyles();
+  const { boardsNeeded, provedFewest, stock, materials, supply, unplaced } = report;
+  return (
+    <Ticket>
+      <Row style={styles.head}>
+        <View
+          accessible
+          role="heading"
+          aria-level={2}
+          aria-label={`${countOf(boardsNeeded, 'board')} needed`}
+          style={styles.stamp}
+        >
+          <View style={styles.stampInside}>
+            <Text variant="figure" tone="accent" maxFontSizeMultiplier={1.2} style={styles.count}>
+              {withCommas(boardsNeeded)}
+            </Text>
+            <Text variant="label" tone="accent">
+              {boardsNeeded === 1 ? 'board' : 'boards'} needed
+            </Text>
+          </View>
+        </View>
+        <View style={styles.facts}>
+          {provedFewest && (
+            <Text variant="figure" tone="accent">
+              Fewest possible
+            </Text>
+          )}
+          {materials !== null && <Text variant="figure">{materials}</Text>}
+          <Text>{stock}</Text>
+          {supply !== null && (
+            <Text variant="strong" tone={unplaced.length > 0 ? 'danger' : 'ink'}>
+              {supply}
+            </Text>
+          )}
+        </View>
+      </Row>
+      <FigureCells figures={report.figures} />
+      {report.figuresNote !== null && (
+        <Text variant="small" tone="muted" style={styles.note}>
+          {report.figuresNote}
+        </Text>
+      )}
+    </Ticket>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  head: { padding: SPACE.m, gap: SPACE.m },
+  stamp: { padding: 3, borderWidth: 3, borderColor: colors.accent, borderRadius: 4 },
+  stampInside: {
+    alignItems: 'center',
+    padding: SPACE.s,
+    paddingTop: 0,
+    borderWidth: 1,
+    borderColor: colors.accent,
+  },
+  count: { fontSize: 72 },
+  facts: { flexGrow: 1, width: 150, gap: SPACE.xs },
+  note: { padding: SPACE.s, paddingLeft: SPACE.m, borderTopWidth: 1, borderColor: colors.rule },
+}));

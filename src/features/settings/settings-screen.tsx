@@ -1,0 +1,72 @@
+import Constants from 'expo-constants';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { ChoiceCells, type Choice } from '@/components/cells';
+import { Dialog } from '@/components/dialog';
+import { Rule, Ticket } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { Heading, Text } from '@/components/text';
+import type { DisplayMode } from '@/features/core/length/format';
+import { LengthForm } from '@/features/length-entry/length-form';
+import { useActions, useDisplayMode } from '@/features/state/hooks';
+
+import { DefaultLength } from './default-length';
+
+const MODES: Choice<DisplayMode>[] = [
+  { value: 'fraction', title: 'Fractions', note: '24 1/2"' },
+  { value: 'decimal', title: 'Decimals', note: '24.500"' },
+];
+
+export function SettingsScreen(): ReactElement {
+  const mode = useDisplayMode();
+  const { changeSettings, deleteAll } = useActions();
+  const [confirming, setConfirming] = useState(false);
+  const [timesCleared, setTimesCleared] = useState(0);
+
+  function clear(): void {
+    deleteAll();
+    // The fields hold their own text, and must start again from the defaults.
+    setTimesCleared(timesCleared + 1);
+  }
+
+  return (
+    <Screen title="Settings">
+      <LengthForm key={timesCleared}>
+        <Heading>New jobs start with</Heading>
+        <Ticket>
+          <DefaultLength name="stock" />
+          <Rule />
+          <DefaultLength name="kerf" />
+        </Ticket>
+        <Heading>Display format</Heading>
+        <Ticket>
+          <ChoiceCells
+            label="Display format"
+            choices={MODES}
+            current={mode}
+            onChoose={({ value }) => changeSettings({ displayMode: value })}
+          />
+        </Ticket>
+        <Text variant="small" tone="muted">
+          Cuts show to the nearest 1/16 or to 3 places, marked ≈ when rounded. Stock and kerf are always
+          exact.
+        </Text>
+        <Heading>About</Heading>
+        <Ticket padded>
+          <Text variant="strong">Lumber Cut Optimizer {Constants.expoConfig?.version}</Text>
+          <Text>All data stays on this device. There is no login, no ads and no network use.</Text>
+        </Ticket>
+        <Button title="Delete all data" kind="danger" onPress={() => setConfirming(true)} />
+      </LengthForm>
+      {confirming && (
+        <Dialog
+          title="Delete all data?"
+          message="Every job, run and setting is removed from this device. This cannot be undone."
+          choices={[{ title: 'Delete everything', kind: 'danger', onPress: clear }]}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

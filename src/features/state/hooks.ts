@@ -1,0 +1,38 @@
+import { createContext, use, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { DisplayMode } from '@/features/core/length/format';
+import type { Job, Run } from '@/features/core/model';
+import type { Loaded, Services } from '@/features/core/ports';
+
+import type { Actions, AppState, AppStore } from './app-store';
+
+export const AppStoreContext = createContext<AppStore | null>(null);
+
+function useAppStore(): AppStore {
+  const store = use(AppStoreContext);
+  if (!store) throw new Error('This screen is outside AppStoreContext.');
+  return store;
+}
+
+export const useActions = (): Actions => useAppStore().actions;
+export const useServices = (): Services => useAppStore().services;
+
+export function useAppState<Value>(select: (state: AppState) => Value): Value {
+  return useStore(useAppStore().state, select);
+}
+
+export const useDisplayMode = (): DisplayMode => useAppState((state) => state.settings.displayMode);
+
+export const useJob = (jobId: string): Job | undefined =>
+  useAppState((state) => state.jobs.find(({ id }) => id === jobId));
+
+/** A job's runs, newest first: undefined while they load. */
+export function useRuns(jobId: string): Loaded<Run[]> | undefined {
+  const { openRuns } = useActions();
+  const runs = useAppState((state) => state.runs[jobId]);
+  useEffect(() => {
+    if (!runs) void openRuns(jobId);
+  }, [jobId, openRuns, runs]);
+  return runs;
+}

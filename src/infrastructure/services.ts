@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '@/features/core/ports';
+
+import { clipboard } from './clipboard';
+import { haptics } from './haptics';
+import { newId } from './new-id';
+import { printer } from './printer';
+import { sharer } from './sharer';
+import { createStore } from './storage/create-store';
+
+export const services: Services = {
+  store: createStore(AsyncStorage),
+  clipboard,
+  sharer,
+  printer,
+  haptics,
+  newId,
+  now: () => new Date().toISOString(),
+};
