@@ -1,58 +1,59 @@
-import { normalise } from '../length/normalise';
-import { FAULT_MESSAGES, scanLength } from '../length/scan-length';
 import type { Ticks } from '../length/ticks';
+import { MESSAGES } from './causes';
+import { fixesFor } from './fixes';
 import {
   MAX_CUT_LINES,
+  MAX_ERROR_LINES,
   MAX_PIECES,
-  MAX_QTY,
   MAX_TEXT_LENGTH,
   TEXT_TOO_LONG,
+  TOO_MANY_ERRORS,
   TOO_MANY_LINES,
   TOO_MANY_PIECES,
 } from './limits';
+import { ListReader } from './list-reader';
+import { settleMaterials } from './materials';
+import { isDoubt } from './reading';
+import { sourceLines } from './source-lines';
 import type { Cut, CutList, ListLine } from './types';
 
-function readCut(text: string, stock: Ticks | null): Pick<Cut, 'length' | 'qty' | 'label'> | string {
-  const first = /^(\d+) *(?:@|-(?= .*["']))\s*/.exec(text);
-  const length = scanLength(text, first?.[0].length ?? 0);
-  if (!length) return 'No length on this line.';
-  if (length.fault) return FAULT_MESSAGES[length.fault];
-  if (length.ticks === 0) return 'A length must be more than 0.';
-  if (stock !== null && length.ticks > stock) return 'This piece is longer than stock.';
-  const rest = /^(?: *[x×] *(\d+))?(?: +([^\d\s].*))?,?$/i.exec(text.slice(length.end));
-  if (!rest) return 'Which number is the quantity?';
-  const qty = Number(first?.[1] ?? rest[1] ?? 1);
-  if (qty < 1 || qty > MAX_QTY) return 'A quantity is a whole number from 1 to 999.';
-  return { length: length.ticks, qty, label: rest[2] ?? null };
-}
-
+/** Reads a pasted list. With a null `stock`, no piece is too long. */
 export function readCutList(text: string, stock: Ticks | null): CutList {
   if (text.length > MAX_TEXT_LENGTH) return { lines: [], cuts: [], pieceCount: 0, limitError: TEXT_TOO_LONG };
+  const sources = sourceLines(text);
+  const reader = new ListReader(sources, stock);
   const lines: ListLine[] = [];
-  let material: string | null = null;
-  let start = 0;
-  text.split(/\r\n|\r|\n/).forEach((raw, index) => {
-    const place = { lineNo: index + 1, start, raw };
-    start += raw.length + (text.startsWith('\r\n', start + raw.length) ? 2 : 1);
-    const plain = normalise(raw).trim();
-    if (plain === '') return;
-    const heading = /^\[(.+)\]$|^(\d+x\d+):$/.exec(plain);
-    if (heading) material = heading[1] ?? heading[2] ?? null;
-    if (heading || plain.startsWith('#')) {
-      lines.push({ ...place, type: 'skipped', note: heading ? `Material: ${material}` : 'Skipped' });
-      return;
+  const cuts: Cut[] = [];
+  const details: (string | null)[] = [];
+  let [cutLines, errorLines, pieceCount] = [0, 0, 0];
+
+  for (const source of sources) {
+    if (cutLines > MAX_CUT_LINES || errorLines > MAX_ERROR_LINES) break;
+    const { lineNo, start, raw } = source;
+    const outcome = reader.read(source);
+    if (typeof outcome === 'string') {
+      lines.push({ type: 'skipped', lineNo, start, raw, note: outcome });
+    } else if (isDoubt(outcome)) {
+      const fixes = fixesFor(outcome, source, stock);
+      lines.push({ type: 'error', lineNo, start, raw, message: MESSAGES[outcome.cause], fixes });
+      errorLines += 1;
+    } else {
+      const first = cuts.length;
+      for (const { length, qty, material, detail, label } of outcome) {
+        const heading = material === null || material === reader.heading?.material ? reader.heading : null;
+        cuts.push({ length, qty, material: material ?? heading?.material ?? null, label, lineNo });
+        details.push(detail ?? heading?.detail ?? null);
+        pieceCount += qty;
+      }
+      lines.push({ type: 'cuts', lineNo, start, raw, cuts: cuts.slice(first) });
+      cutLines += 1;
     }
-    const cut = readCut(plain, stock);
-    if (typeof cut !== 'string') {
-      lines.push({ ...place, type: 'cuts', cuts: [{ ...cut, material, lineNo: place.lineNo }] });
-      return;
-    }
-    const skip = { kind: `skip:${cut}`, title: 'Skip', kindTitle: 'Skip', replacement: `# ${raw}` };
-    lines.push({ ...place, type: 'error', message: cut, fixes: [skip] });
-  });
-  const cuts = lines.flatMap((line) => (line.type === 'cuts' ? line.cuts : []));
-  const pieceCount = cuts.reduce((sum, cut) => sum + cut.qty, 0);
-  const limitError =
-    cuts.length > MAX_CUT_LINES ? TOO_MANY_LINES : pieceCount > MAX_PIECES ? TOO_MANY_PIECES : null;
+  }
+  settleMaterials(cuts, details);
+
+  let limitError: string | null = null;
+  if (cutLines > MAX_CUT_LINES) limitError = TOO_MANY_LINES;
+  else if (errorLines > MAX_ERROR_LINES) limitError = TOO_MANY_ERRORS;
+  else if (pieceCount > MAX_PIECES) limitError = TOO_MANY_PIECES;
   return { lines, cuts, pieceCount, limitError };
 }

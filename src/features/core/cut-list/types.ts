@@ -35,7 +35,7 @@ export type ErrorLine = LinePlace & { type: 'error'; message: string; fixes: Fix
 export type ListLine = CutsLine | SkippedLine | ErrorLine;
 
 export interface CutList {
-  /** Every line that is not blank, in order. */
+  /** Every line that is not blank, in order. Reading stops at the line that passes a limit on lines. */
   lines: ListLine[];
   /** The cuts that were read, in order, also when other lines have errors. */
   cuts: Cut[];

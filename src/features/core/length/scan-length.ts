@@ -29,7 +29,7 @@ const GLYPH = `[${Object.keys(FRACTION_CHARACTERS).join('')}]`;
 const FRACTION = new RegExp(`(?:(\\d+)(?: +|-|(?=${GLYPH})))?(?:(\\d+)/(\\d+)|(${GLYPH}))`, 'y');
 const DECIMAL = /\d+(?:\.\d+)?|\.\d+/y;
 const UNIT =
-  / *(?:("|'')|('))|(?: *|-)(?:(inch(?:es)?|ins?\.?)|(feet|foot|ft\.?)|(mm|cm|m))(?![a-wyzà-ÿ]|x[a-z])/iy;
+  / *(?:("|'')|('(?!s\b)))|(?: *|-)(?:(inch(?:es)?|ins?\.?)|(feet|foot|ft\.?)|(mm|cm|m))(?![a-wyzà-ÿ]|x[a-z])/iy;
 const AFTER_FEET = / *(?:[-,] *)?/y;
 
 const TICKS_PER: Record<Unit, number> = {
@@ -40,7 +40,8 @@ const TICKS_PER: Record<Unit, number> = {
   m: 1000 * MILLIMETRE,
 };
 
-function matchAt(pattern: RegExp, text: string, start: number): RegExpExecArray | null {
+/** What a sticky `pattern` matches at `start`. */
+export function matchAt(pattern: RegExp, text: string, start: number): RegExpExecArray | null {
   pattern.lastIndex = start;
   return pattern.exec(text);
 }

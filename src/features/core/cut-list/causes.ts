@@ -1,0 +1,50 @@
+import { FAULT_MESSAGES } from '../length/scan-length';
+import { MAX_LABEL_LENGTH, MAX_QTY } from './limits';
+
+/** Why a line stops the run. Lines with one cause can be fixed, or skipped, together. */
+export const MESSAGES = {
+  ...FAULT_MESSAGES,
+  'too-long': 'This piece is longer than stock.',
+  zero: 'A length must be more than 0.',
+  negative: 'A length cannot be negative. Is the dash a bullet?',
+  'bad-quantity': `A quantity is a whole number from 1 to ${MAX_QTY}.`,
+  'long-label': `A label holds at most ${MAX_LABEL_LENGTH} characters.`,
+  metric: 'Metric lengths are not supported. Use inches or feet.',
+  garbled: 'Some characters are unreadable. Copy the text again, or save its file as UTF-8.',
+  'odd-digits': 'Some digits are raised or unusual. Type them plainly, as in 24 1/2.',
+
+  note: 'No length here. Is it a note, or another material?',
+  heading: 'This ends like a heading. Is it a note, a material or a cut?',
+  'numbered-note': 'Is this number a length, or part of a name?',
+  'no-length': 'A quantity with no length.',
+  'size-alone': 'A lumber size with no length. Is it the material of the cuts below?',
+  sentence: 'This reads like a sentence. Is it a cut?',
+  summary: 'This looks like a total or a note about the job, not a cut.',
+  hardware: 'This looks like hardware or supplies, not a cut.',
+  sheet: 'This looks like sheet goods. Only cuts from boards are planned.',
+  tiny: 'Is this a length, or a thickness or a count of something else?',
+  shopping: 'This is under a list of things to buy, so it may not be a cut.',
+  'shopping-cut': 'This is under a list of things to buy. Is it a cut?',
+
+  'which-quantity': 'Which number is the quantity?',
+  'count-or-length': 'Is this number a length or a quantity?',
+  'one-or-two': 'Is this one number or two?',
+  'feet-or-inches': 'Is this length in feet or inches?',
+  dimensions: 'Which of these measurements is the length?',
+  'extra-number': 'There is a number here that could change the cut.',
+  multiplier: 'A word here could change the quantity or the length. Is it right as written?',
+  'two-sizes': 'Two lumber sizes. Which is it cut from?',
+  'shared-size': 'Is the lumber size for every cut on this line?',
+  'shared-quantity': 'Is the quantity for every length on this line?',
+
+  'empty-length': 'This row has no length.',
+  'empty-quantity': 'This row has no quantity.',
+  'unread-length': 'The length cell does not hold one length.',
+  'two-lengths': 'This row has two different lengths. Which one is cut?',
+  'unnamed-quantity': 'No column is headed Qty. Is a number in this row the quantity?',
+  'ragged-row': 'The cells of this row do not match the header.',
+  'open-quote': 'A quoted cell does not end on this line.',
+  'beside-table': 'This is next to a table but is not a row of it. Is it a cut?',
+};
+
+export type Cause = keyof typeof MESSAGES;

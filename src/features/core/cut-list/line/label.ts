@@ -1,0 +1,40 @@
+import { isFiller, type Term } from './term';
+
+/** What follows is a label whatever it holds. */
+export const LABEL_MARK = ' # ';
+
+/** The text of a run of terms, with any bracket that it opens or closes. */
+function textOf(source: string, first: Term, last: Term): string {
+  const text = source.slice(first.start, last.end);
+  if (first === last) return text;
+  const [opens, closes] = [text.indexOf('('), text.indexOf(')')];
+  const opening = closes >= 0 && (opens < 0 || closes < opens) ? '(' : '';
+  const closing = text.lastIndexOf('(') > text.lastIndexOf(')') ? ')' : '';
+  return `${opening}${text}${closing}`;
+}
+
+/** Labels as one, with single spaces. */
+export function joinLabels(labels: (string | null | undefined)[]): string | null {
+  return labels.join(' ').replace(/\s+/g, ' ').trim() || null;
+}
+
+/** What is left of a cut's text without the `used` terms and the filler words that lead up to them. */
+export function labelOf(source: string, terms: Term[], used: (Term | undefined)[]): string | null {
+  const runs: string[] = [];
+  let first: Term | null = null;
+  let hasContent = false;
+  terms.forEach((term, index) => {
+    if (used.includes(term)) return;
+    first ??= term;
+    hasContent ||= term.kind === 'size' || !(isFiller(term) || term.kind === 'at' || term.kind === 'times');
+    const next = terms[index + 1];
+    if (next && !used.includes(next)) return;
+    if (hasContent || (!next && term.role !== 'pieces' && term.text !== 's')) {
+      // The `s` of `2x4s legs` belongs to the size.
+      const start = first.text === 's' && first !== term ? terms[terms.indexOf(first) + 1] : first;
+      runs.push(textOf(source, start ?? first, term));
+    }
+    [first, hasContent] = [null, false];
+  });
+  return runs.length === 0 ? null : joinLabels(runs);
+}

@@ -1,0 +1,104 @@
+import { INCH } from '../../length/ticks';
+import type { Cause } from '../causes';
+import { woodIn } from '../materials';
+import type { Draft, Option } from '../reading';
+import { WIDEST_BOARD, widthName } from '../sizes';
+import { labelOf } from './label';
+import type { Parts } from './parts';
+import { inches, isBare, type Figure } from './term';
+
+/** More buttons than this would be a form to fill in. */
+const MOST_RIVALS = 2;
+
+/** The cut that results from taking these figures as its length and its quantity. */
+export function draftOf(
+  source: string,
+  parts: Parts,
+  length: Figure,
+  count?: Figure,
+  size = parts.sizes[0],
+): Draft {
+  const label = labelOf(source, parts.terms, [length, count, size]);
+  const qty = count ? inches(count) : 1;
+  return {
+    length: length.value.ticks,
+    qty,
+    material: size?.text ?? null,
+    detail: size ? woodIn(label) : null,
+    label,
+  };
+}
+
+const option = (choice: string, draft: Draft): Option => ({ choice, drafts: [draft] });
+
+const isUsable = ({ value }: Figure): boolean => !value.fault && ['in', 'ft'].includes(value.unit ?? 'in');
+
+/** `4 - 3 1/2" x 28"`: the longer is the length, and the shorter is the width of the board. */
+function widthByLength(source: string, parts: Parts): Option[] {
+  const sides = parts.figures.filter((figure) => figure !== parts.count);
+  const [width, length] = sides.sort((a, b) => inches(a) - inches(b));
+  if (!width || !length || sides.length > 2 || inches(width) > WIDEST_BOARD || !sides.every(isUsable))
+    return [];
+  const size = parts.sizes[0] ?? { ...width, text: widthName(inches(width)) };
+  const terms = parts.terms.map((term) => (term.start === size.start ? size : term));
+  return [option('Longer side', draftOf(source, { ...parts, terms }, length, parts.count, size))];
+}
+
+/** Each way to take two of the figures as the length and the quantity, the likelier first. */
+function pairings(source: string, parts: Parts, length: Figure): Option[] {
+  const { figures, count } = parts;
+  const rivals = figures.filter((figure) => figure !== length && figure !== count).slice(0, MOST_RIVALS);
+  const pairs: [Figure, Figure][] = [];
+  for (const other of count ? [count, ...rivals] : rivals) pairs.push([length, other], [other, length]);
+  // A unit in words may be the start of a label: `24x2 in closet`.
+  const canCount = (figure: Figure): boolean => isBare(figure) || /^\d+ [a-z]/.test(figure.text);
+  const paired = pairs
+    .filter(([long, many]) => isUsable(long) && long.kind !== 'spelled' && canCount(many))
+    .filter(([, many]) => !count || rivals.length === 0 || many === count)
+    .map(([long, many]) => {
+      const draft = { ...draftOf(source, parts, long, many), qty: parseInt(many.text, 10) || inches(many) };
+      return option(many.start < long.start ? 'Quantity first' : 'Quantity later', draft);
+    });
+  const otherLengths = rivals
+    .filter((rival) => isUsable(rival) && !isBare(rival) && (count !== undefined || !isBare(length)))
+    .map((rival) =>
+      option(
+        rival.start < length.start ? 'Earlier length' : 'Later length',
+        draftOf(source, parts, rival, count),
+      ),
+    );
+  const isLikely = ({ drafts: [draft] }: Option): number =>
+    Number(draft !== undefined && draft.length >= draft.qty * INCH);
+  return [...paired.sort((a, b) => isLikely(b) - isLikely(a)), ...otherLengths];
+}
+
+/** The readings to offer for a cut in doubt. */
+export function optionsFor(cause: Cause, source: string, parts: Parts, length: Figure): Option[] {
+  if (!isUsable(length) || cause === 'metric') return [];
+  const draft = draftOf(source, parts, length, parts.count);
+  const isProduct =
+    parts.terms.some((term) => term.kind === 'times') && parts.figures.length > (parts.count ? 2 : 1);
+  switch (cause) {
+    case 'feet-or-inches':
+      return [option('Inches', draft), option('Feet', { ...draft, length: 12 * draft.length })];
+    case 'two-sizes':
+      return ['First size', 'Second size'].map((choice, index) =>
+        option(choice, draftOf(source, parts, length, parts.count, parts.sizes[index])),
+      );
+    case 'dimensions':
+      return widthByLength(source, parts);
+    case 'one-or-two':
+    case 'which-quantity':
+    case 'extra-number': {
+      const isTwoNumbers = parts.terms.every((term) => term.kind !== 'word') && cause !== 'extra-number';
+      const single = parts.count || isTwoNumbers ? [] : [option('One piece', draft)];
+      return [...pairings(source, parts, length), ...single];
+    }
+    case 'count-or-length': {
+      const single = option('One piece', { ...draft, qty: 1 });
+      return parts.count ? [option('Quantity first', draft), single] : [single];
+    }
+    default:
+      return isProduct ? widthByLength(source, parts) : [option('Cut as written', draft)];
+  }
+}

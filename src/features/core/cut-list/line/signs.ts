@@ -1,0 +1,78 @@
+import { WIDEST_BOARD, widthName } from '../sizes';
+import { readProducts } from './products';
+import { follows, inches, isBare, isFigure, merged, signed, type Term } from './term';
+import { tokenise } from './tokenise';
+
+const isLooseBare = (term: Term | undefined): term is Term => term?.kind === 'number' && isBare(term);
+const CLOSING_BRACKET = /^ *[)\]]/;
+
+/** A sign and the number after it: `@ 30`, `x4`, `qty: 4`, `length 30`. */
+function readPrefix(sign: Term, next: Term | undefined, previous: Term | undefined): Term | null {
+  if (!isFigure(next) || next.kind === 'count' || next.kind === 'spelled') return null;
+  if (sign.kind === 'at' && follows(next)) return signed(next, 'length', next.sign ?? 'at', sign);
+  if (!['', ':', '=', '.', '-', '.:'].includes(next.gap)) return null;
+  if (sign.text === 'length' || (sign.text === 'l' && next.gap !== '')) {
+    return signed(next, 'length', next.sign ?? 'other', sign);
+  }
+  // After a number, this `x` is part of a product that could not be read.
+  const isTimes = sign.kind === 'times' && follows(next) && !(previous?.kind === 'number' && follows(sign));
+  if (isLooseBare(next) && (isTimes || sign.role === 'quantity')) return signed(next, 'count', 'other', sign);
+  return isTimes && next.value.unit ? signed(next, 'length', 'other', sign) : null;
+}
+
+/** A number and the sign after it: `4 pcs`, `4x`, `30 long`. */
+function readSuffix(number: Term, sign: Term | undefined, next: Term | undefined): Term | null {
+  if (number.kind !== 'number' || !sign || (sign.gap !== '' && sign.gap !== '-')) return null;
+  if (sign.role === 'long' && !follows(next)) return signed(number, 'length', 'other', number, sign);
+  const isTimes = sign.kind === 'times' && follows(sign) && !(follows(next) && next.kind === 'number');
+  const isPieces = sign.role === 'pieces' || (sign.role === 'quantity' && !isLooseBare(next));
+  if (!isBare(number) || !(isTimes || isPieces)) return null;
+  // `2 each side` is more than 2.
+  const isEach = sign.text === 'each' && follows(next) && next.kind === 'word' && !next.role;
+  return signed(number, 'count', 'other', number, isEach ? number : sign);
+}
+
+/** An angle, a width or a spacing is a word of the label: `45 deg`, `2" wide`, `16" on center`.
+ * Before `@`, a width is the size of the board. */
+function absorbOtherMeasures(tokens: Term[]): Term[] {
+  const terms: Term[] = [];
+  tokens.forEach((token, index) => {
+    const { role, gap } = token;
+    const isMeasure = role === 'notLength' || role === 'across' || role === 'spacing';
+    const at = terms.length - (role === 'spacing' && terms[terms.length - 1]?.text === 'on' ? 2 : 1);
+    const number = isMeasure && (gap === '' || gap === '-') ? terms[at] : undefined;
+    if (!isFigure(number) || number.kind !== 'number') {
+      terms.push(token);
+    } else if (token.text === 'wide' && tokens[index + 1]?.kind === 'at' && inches(number) <= WIDEST_BOARD) {
+      terms[at] = merged('size', widthName(inches(number)), number, token);
+    } else {
+      terms.splice(at, 2, merged('word', number.text, number, token));
+    }
+  });
+  return terms;
+}
+
+/** The terms of normalised text, with each number marked as a length or a count where a sign shows it. */
+export function readTerms(text: string): Term[] {
+  const tokens = absorbOtherMeasures(readProducts(tokenise(text)));
+  const terms: Term[] = [];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index] as Term;
+    const next = tokens[index + 1];
+    const previous = terms[terms.length - 1];
+    const pair = readPrefix(token, next, previous) ?? readSuffix(token, next, tokens[index + 2]);
+    if (pair) {
+      terms.push(pair);
+      if (pair.end === next?.end) index += 1;
+    } else if (isLooseBare(token)) {
+      const isBracketed = /[([]$/.test(token.gap) && CLOSING_BRACKET.test(text.slice(token.end, next?.start));
+      const isNamed = follows(token) && previous?.role === 'place';
+      const isBeforeAt =
+        next?.kind === 'at' && isFigure(tokens[index + 2]) && !isNamed && !next.gap.includes(',');
+      terms.push(isBracketed || isBeforeAt ? signed(token, 'count', 'other') : token);
+    } else {
+      terms.push(token);
+    }
+  }
+  return terms;
+}

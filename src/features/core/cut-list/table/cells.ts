@@ -1,0 +1,39 @@
+import Papa from 'papaparse';
+import { normalise } from '../../length/normalise';
+import { scanLength, type ScannedLength } from '../../length/scan-length';
+
+/** Columns lined up with spaces, as in a plain-text table. */
+export const SPACES = '  ';
+export const DELIMITERS = ['\t', '|', ';', ',', SPACES];
+
+function splitQuoted(row: string, delimiter: string): string[] | null {
+  const { data, errors } = Papa.parse<string[]>(row, { delimiter, newline: '\n' });
+  return errors.length === 0 ? (data[0] ?? []) : null;
+}
+
+/** The trimmed cells of one line, or null if a quoted cell does not close. */
+export function splitCells(raw: string, delimiter: string): string[] | null {
+  if (delimiter === SPACES) return raw.trim().split(/\s{2,}/);
+  const row = delimiter === '|' ? raw.trim().replace(/^\||\|$/g, '') : raw.replace(/^\ufeff/, '');
+  const cells = row.split(delimiter).map((cell) => cell.trim());
+  // An inch mark inside a cell is not a quote, and most rows have no other.
+  if (!cells.some((cell) => cell.startsWith('"'))) return cells;
+  const tight = row.split(`${delimiter} "`).join(`${delimiter}"`).trimEnd();
+  return splitQuoted(tight, delimiter)?.map((cell) => cell.trim()) ?? null;
+}
+
+export function joinCells(cells: string[], delimiter: string): string {
+  const written = cells.map((cell) =>
+    cell.startsWith('"') || cell.includes(delimiter) ? Papa.unparse([[cell]], { quotes: true }) : cell,
+  );
+  return delimiter === '|' ? `| ${written.join(' | ')} |` : written.join(delimiter);
+}
+
+/** A cell that holds one length and nothing else. A decimal comma is safe here, as no cell holds a list. */
+export function measureIn(cell: string): ScannedLength | null {
+  const text = normalise(cell)
+    .replace(/^[~ ]+/, '')
+    .replace(/^(?!1,[012]\d\d\b)(\d+),(?=\d+\b)/, '$1.');
+  const length = scanLength(text, 0);
+  return length?.end === text.length ? length : null;
+}

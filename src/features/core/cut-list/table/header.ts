@@ -1,0 +1,89 @@
+import { normalise } from '../../length/normalise';
+import { DELIMITERS, splitCells } from './cells';
+
+export type ColumnRole =
+  'length' | 'size' | 'quantity' | 'thickness' | 'width' | 'material' | 'label' | 'notes' | 'other';
+
+export interface Column {
+  role: ColumnRole;
+  unit: 'in' | 'ft' | 'metric';
+}
+
+export interface Table {
+  delimiter: string;
+  columns: Column[];
+}
+
+const LONGEST_NAME = 5;
+const UNIT_NAMES = /^(?:in|inch|inches|ft|feet|foot|[mc]?m|"|')$/;
+const METRIC = /\b(?:[mc]?m|(?:milli|centi)?met(?:er|re)s?)\b/;
+const FEET = /\b(?:ft|feet|foot)\b|'(?! s\b)/;
+
+/** Tried in order on a column's name, without its unit. */
+const NAMES: [ColumnRole, RegExp][] = [
+  ['other', /\b(?:cost|price|area|volume|weight|edge|bd|bf)\b|\b(?:total|sum|linear|stock) len|length total/],
+  ['size', /\bt\w* x w|\bl\w* x w|\bw\w* x l/],
+  ['length', /\b(?:lengths?|len|lgth|lng)\b|^(?:l|lg|long|how long|cut to)$/],
+  [
+    'quantity',
+    /\b(?:qty|quantity|quantities|quant|quan|qnty|count|pcs|pieces|copies|reqd|how many)\b|^(?:q|amount|amt|each|needed|required)$|^(?:no|number|num|#) (?:of|req|needed|off)/,
+  ],
+  ['thickness', /\b(?:thickness|thick|thk)\b|^(?:t|th|h|height|d|depth)$/],
+  ['width', /\b(?:width|wide)\b|^w$/],
+  ['material', /\b(?:materials?|matl|mat|species|lumber|wood|stock|profile|nominal)\b/],
+  ['size', /\b(?:sizes?|dimensions?|dims?|measurements?|section)\b|^cuts?$/],
+  [
+    'label',
+    /\b(?:label|name|parts?|description|desc|item|piece|use|purpose|designation|component|member|location|room)\b/,
+  ],
+  ['notes', /\b(?:notes?|comments?|remarks?)\b/],
+];
+
+/** Spares most lines the work of being split. */
+const MAY_BE_HEADER = /len|lgth|lng|long|size|dim|measure|cut|inch|feet|\blg?\b/i;
+
+function readColumn(cell: string): Column {
+  const words =
+    normalise(cell)
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .toLowerCase()
+      .match(/[a-z]+|["'#]/g) ?? [];
+  const spelled = words.join(' ');
+  const hasInches = /\binch|"|\bin$/.test(spelled);
+  const unit = METRIC.test(spelled) ? 'metric' : FEET.test(spelled) && !hasInches ? 'ft' : 'in';
+  const name = words.filter((word) => !UNIT_NAMES.test(word)).join(' ');
+  if (words.length > LONGEST_NAME || /^\W*\d/.test(cell)) return { role: 'other', unit };
+  if (name === '' && words.length > 0) return { role: 'length', unit };
+  return { role: NAMES.find(([, pattern]) => pattern.test(name))?.[0] ?? 'other', unit };
+}
+
+/** Leaves the columns that the length is read from with the role `length`. False if there are none. */
+function settleLength(columns: Column[]): boolean {
+  const lengths = columns.filter(({ role }) => role === 'length');
+  if (lengths.some(({ unit }) => unit !== 'metric')) {
+    for (const column of lengths) if (column.unit === 'metric') column.role = 'other';
+  }
+  const fallback = lengths.length === 0 ? columns.filter(({ role }) => role === 'size').pop() : undefined;
+  if (fallback) fallback.role = 'length';
+  return lengths.length > 0 || fallback !== undefined;
+}
+
+/** The table that this line heads, if it names a length column and holds no values. */
+export function readHeader(raw: string): Table | null {
+  if (!MAY_BE_HEADER.test(raw) || /\d["'″”]|\d *[x×@/] *\d/i.test(raw)) return null;
+  for (const delimiter of DELIMITERS) {
+    const cells = raw.includes(delimiter) ? splitCells(raw, delimiter) : null;
+    if (!cells || cells.length < 2 || cells.some((cell) => /^[\d.]/.test(cell))) continue;
+    const columns = cells.map(readColumn);
+    const known = columns.filter(({ role }) => role !== 'other');
+    const isPlainLength = cells.some((cell) => /^length\b/i.test(cell));
+    if ((known.length > 1 || isPlainLength) && settleLength(columns)) return { delimiter, columns };
+  }
+  // `Length (ft)` or `Qty Length`, over lines that have no columns.
+  const column = readColumn(raw);
+  const isLone =
+    column.role === 'length' &&
+    !/\d/.test(raw) &&
+    (column.unit !== 'in' || /^\W*(?:len|qty|quantity|part)/i.test(raw));
+  return isLone ? { delimiter: '\t', columns: [column] } : null;
+}
