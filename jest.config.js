@@ -17,8 +17,16 @@ module.exports = {
       preset: 'jest-expo',
       testRegex: 'src/__tests__/.*\\.test\\.tsx?$',
       testPathIgnorePatterns: [pureFolders, '<rootDir>/src/__tests__/browser/'],
-      moduleNameMapper,
-      setupFiles: ['<rootDir>/src/__tests__/support/seed.ts'],
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // Its source, as Metro takes it: Babel finds no worklets in the compiled copy.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+      },
+      setupFiles: [
+        '<rootDir>/src/__tests__/support/seed.ts',
+        '<rootDir>/src/__tests__/support/native-mocks.ts',
+      ],
     },
   ],
 };

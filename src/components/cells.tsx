@@ -21,7 +21,7 @@ export function FigureCells({ figures }: { figures: Figure[] }): ReactElement {
   return (
     <Cells>
       {figures.map(({ name, value }) => (
-        <View key={name} accessible style={styles.figure}>
+        <View key={name} accessible role="group" aria-label={`${name} ${value}`} style={styles.figure}>
           <Text variant="label">{name}</Text>
           <Text variant="figure">{value}</Text>
         </View>

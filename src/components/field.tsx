@@ -79,6 +79,8 @@ const useStyles = makeStyles((colors) => ({
     color: colors.ink,
     fontFamily: FONT.regular,
     fontSize: 16,
+    // Inter would draw a typed 2x4 as 2×4.
+    fontVariant: ['no-contextual'],
   },
   invalid: { borderColor: colors.danger, borderWidth: 2.5, outlineColor: colors.danger },
   field: { padding: 6, paddingLeft: SPACE.m, gap: SPACE.s },

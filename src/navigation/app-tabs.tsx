@@ -1,6 +1,6 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon';
 import { BOX, FONT, useColors } from '@/components/theme';
@@ -17,6 +17,11 @@ export function AppTabs(): ReactElement {
   const colors = useColors();
   return (
     <Tabs
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenListeners={{ blur: () => Keyboard.dismiss() }}
       screenOptions={{
         headerShown: false,

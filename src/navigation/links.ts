@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 
 export const go = {
   back: (): void => (router.canGoBack() ? router.back() : router.replace('/')),
@@ -13,3 +13,12 @@ export const go = {
 
 export const useJobParams = (): { jobId: string; runId?: string } =>
   useLocalSearchParams<{ jobId: string; runId?: string }>();
+
+/** For another tab: closes the screens stacked over the Jobs list, without leaving this tab. */
+export function useCloseJobScreens(): () => void {
+  const tabs = useNavigation();
+  return () => {
+    const stack = tabs.getState()?.routes.find(({ name }) => name === '(jobs)')?.state;
+    if (stack && stack.routes.length > 1) tabs.dispatch({ type: 'POP_TO_TOP', target: stack.key });
+  };
+}

@@ -104,7 +104,7 @@ function Editor({ job: { id, name, stock, kerf, boardsOnHand, list, lastRun } }:
             placeholder="Paste or type your cuts"
             value={list}
             onChangeText={setList}
-            style={styles.listInput}
+            style={[styles.listInput, list === '' && styles.emptyListInput]}
           />
           <ListSummary list={reading.list} />
         </View>
@@ -117,4 +117,6 @@ const styles = StyleSheet.create({
   lastResults: { borderWidth: 0, backgroundColor: 'transparent' },
   list: { gap: SPACE.s, marginBottom: SPACE.s },
   listInput: { height: 156, paddingVertical: SPACE.s, textAlignVertical: 'top' },
+  // Leaves room for the examples under it.
+  emptyListInput: { height: 72 },
 });

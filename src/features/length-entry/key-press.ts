@@ -6,6 +6,7 @@ export interface Selection {
 export type Key = { type: 'character' | 'fraction' | 'unit'; text: string } | { type: 'backspace' | 'clear' };
 
 const UNIT_AT_END = /(?:["']| ?mm)$/;
+const UNIT_AT_START = /^(?:["']| ?mm)/;
 const FRACTION_AT_END = /\d+\/\d*$/;
 
 /** The text before the caret once a key has acted on it. */
@@ -31,7 +32,8 @@ function typeKey(before: string, key: Key): string {
 export function pressKey(text: string, { start, end }: Selection, key: Key): { text: string; caret: number } {
   if (key.type === 'backspace' && start < end)
     return { text: text.slice(0, start) + text.slice(end), caret: start };
-  // As on a calculator, a unit applies to the number on show and does not replace it.
+  // As on a calculator, a unit applies to the number on show, and takes the place of its old unit.
   const before = typeKey(text.slice(0, key.type === 'unit' ? end : start), key);
-  return { text: key.type === 'clear' ? '' : before + text.slice(end), caret: before.length };
+  const after = key.type === 'unit' ? text.slice(end).replace(UNIT_AT_START, '') : text.slice(end);
+  return { text: key.type === 'clear' ? '' : before + after, caret: before.length };
 }

@@ -1,12 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ChoiceCells } from '@/components/cells';
 import { Field } from '@/components/field';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { FONT } from '@/components/theme';
+import { FONT, makeStyles } from '@/components/theme';
 import { echoOf } from '@/features/core/length/echo';
 import { FIELD_RULES, readLengthField, type LengthFieldName } from '@/features/core/length/fields';
 import type { DisplayMode } from '@/features/core/length/format';
@@ -31,6 +31,7 @@ interface Props {
 export const LengthField = memo(function LengthField(props: Props): ReactElement {
   const { name, label = FIELD_RULES[name].title, text, mode, onChange, onBegin, errorSuffix } = props;
   const { format, range } = FIELD_RULES[name];
+  const styles = useStyles();
   const [typing, setTyping] = useState(false);
   const { value, error } = readLengthField(name, text);
   const shown = typing || value === null ? text : format(value, mode);
@@ -63,7 +64,7 @@ export const LengthField = memo(function LengthField(props: Props): ReactElement
           label={label}
           note={value === null ? range : echoOf(name, shown, value, mode)}
           error={quiet ? null : [error, errorSuffix].join(' ').trim()}
-          style={styles.input}
+          style={[styles.input, focused && styles.focused]}
         >
           {guesses.length > 0 && (
             <Row>
@@ -85,4 +86,7 @@ export const LengthField = memo(function LengthField(props: Props): ReactElement
   );
 });
 
-const styles = StyleSheet.create({ input: { fontFamily: FONT.slab, fontSize: 20 } });
+const useStyles = makeStyles((colors) => ({
+  input: { fontFamily: FONT.slab, fontSize: 20 },
+  focused: { backgroundColor: colors.tint },
+}));

@@ -10,6 +10,7 @@ import { Heading, Text } from '@/components/text';
 import type { DisplayMode } from '@/features/core/length/format';
 import { LengthForm } from '@/features/length-entry/length-form';
 import { useActions, useDisplayMode } from '@/features/state/hooks';
+import { useCloseJobScreens } from '@/navigation/links';
 
 import { DefaultLength } from './default-length';
 
@@ -21,10 +22,12 @@ const MODES: Choice<DisplayMode>[] = [
 export function SettingsScreen(): ReactElement {
   const mode = useDisplayMode();
   const { changeSettings, deleteAll } = useActions();
+  const closeJobScreens = useCloseJobScreens();
   const [confirming, setConfirming] = useState(false);
   const [timesCleared, setTimesCleared] = useState(0);
 
   function clear(): void {
+    closeJobScreens();
     deleteAll();
     // The fields hold their own text, and must start again from the defaults.
     setTimesCleared(timesCleared + 1);

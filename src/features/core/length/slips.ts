@@ -9,7 +9,7 @@ const MOST_FEET_SOLD = 24;
 const UNLIKELY_FEET = 48;
 const WIDEST_BLADE = INCH / 4;
 /** Enough to finish any half-typed number, fraction or unit. */
-const ENDINGS = ['1', '64', '/64', 'm', 'n', 't', 'et', 'h'];
+const ENDINGS = ['1', '64', '/64', '1/2', 'm', 'n', 't', 'et', 'h'];
 
 const isOnTape = (top: string, bottom: string): boolean =>
   /^[1-9]\d*$/.test(top) &&
@@ -38,8 +38,10 @@ function stockGuesses(text: string): string[] {
       .map(([whole, top]) => `${feet}${whole} ${top}/${bottom}`);
   }
   const [, whole, rest] = /^(\d+) (\d+)"?$/.exec(text) ?? [];
-  if (rest !== undefined)
-    return [...withLostSlash(rest).map((fraction) => `${whole} ${fraction}`), `${whole}' ${rest}"`];
+  if (rest !== undefined) {
+    const asFeet = Number(whole) <= MOST_FEET_SOLD ? [`${whole}' ${rest}"`] : [];
+    return [...withLostSlash(rest).map((fraction) => `${whole} ${fraction}`), ...asFeet];
+  }
   return /^1,\d{3}$/.test(text) ? [text.replace(',', '')] : [];
 }
 
@@ -64,6 +66,7 @@ export function likelyMeant(name: LengthFieldName, typed: string): string[] {
 /** Whether a few more keys could make this valid, as with `92 5/`, so that it is too soon to object. */
 export function isUnfinished(name: LengthFieldName, typed: string): boolean {
   if (likelyMeant(name, typed).some((guess) => guess.endsWith('mm'))) return true;
-  if (/(^|\/)0$/.test(typed)) return false;
+  const lastNumber = /\d{0,4}$/.exec(typed)?.[0] ?? '';
+  if (/(^|\/)0$/.test(typed) || withLostSlash(lastNumber).length > 0) return false;
   return ENDINGS.some((ending) => readLengthField(name, typed + ending).error === null);
 }

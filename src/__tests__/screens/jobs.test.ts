@@ -1,0 +1,93 @@
+import * as report from '@/features/core/run/report';
+
+import { expectNoText, expectText, field, launch, newJob, runJob, screen, tap, type } from '../support/app';
+import { memoryStorage } from '../support/stand-ins';
+
+const jobNames = () =>
+  screen
+    .queryAllByRole('button', { name: /^Delete / })
+    .map((button) => button.props.accessibilityLabel.slice(7));
+
+async function addJobs(...names) {
+  for (const name of names) {
+    await newJob(name ? { 'Job name': name } : {});
+    await tap('Back');
+  }
+}
+
+test('jobs are listed newest first, after a restart too, and search filters them', async () => {
+  const storage = await launch();
+  await addJobs('Ann’s porch', 'Hall trim', '');
+  await tap(/^Ann’s porch/);
+  await type('Cut list', '24x3');
+  await tap('Run');
+  await launch(storage);
+  expect(jobNames()).toEqual(['Ann’s porch', 'Job 3', 'Hall trim']);
+  ['1 board', '75.0% yield', 'Jan 6, 2027'].forEach(expectText);
+
+  await type('Search jobs', "ANN'S");
+  expect(jobNames()).toEqual(['Ann’s porch']);
+  await type('Search jobs', 'deck');
+  expectText('No job has that name');
+});
+
+test('a cancelled delete keeps the job, and a new job never repeats a name', async () => {
+  await launch();
+  await addJobs('', '');
+  await tap('Delete Job 2');
+  await tap('Cancel');
+  await tap('Delete Job 1');
+  await tap('Delete');
+  await addJobs('');
+  expect(jobNames()).toEqual(['Job 3', 'Job 2']);
+});
+
+test('Delete all data empties storage and resets the settings', async () => {
+  const storage = await launch(memoryStorage({ 'jobs:bad': '{' }));
+  await runJob({ 'Cut list': '24' });
+  await tap('Settings');
+  await type('Default kerf', '0');
+  await tap('Delete all data');
+  await tap('Delete everything');
+  expect(storage.values.size).toBe(0);
+  expect(field('Default kerf')).toHaveDisplayValue('1/8"');
+  await tap('Jobs');
+  expectText('No jobs yet');
+  expectNoText(/could not be read/);
+});
+
+test('unreadable data shows the empty state and says so', async () => {
+  await launch(memoryStorage({ 'jobs:bad': '{' }));
+  expectText('No jobs yet');
+  expectText(/could not be read/);
+});
+
+test('a failed write says "Could not save" and keeps the work on screen', async () => {
+  const storage = await launch();
+  storage.fails = (method) => method === 'setItem';
+  await runJob({ 'Cut list': '24x3' });
+  expectText('Could not save');
+  expectText('24" × 3');
+});
+
+test.each(['/job/gone', '/job/gone/results', '/job/gone/compare', '/job/gone/run/old', '/nowhere'])(
+  'a link to %s shows a way back',
+  async (url) => {
+    await launch(memoryStorage(), url);
+    expectText(/is not here/);
+    await tap('Back to jobs');
+    expectText('No jobs yet');
+  },
+);
+
+test('a crash shows a recovery screen, and the jobs are still there', async () => {
+  await launch();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(report, 'reportOf').mockImplementation(() => {
+    throw new Error('a bug');
+  });
+  await runJob({ 'Cut list': '24' });
+  expectText('Something went wrong');
+  await tap('Back to jobs');
+  expect(jobNames()).toEqual(['Job 1']);
+});
