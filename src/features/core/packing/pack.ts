@@ -1,16 +1,74 @@
 import type { Ticks } from '../length/ticks';
+import { inSawOrder, joinSame, oneByOne, type Batch } from './batches';
+import { boundByLength } from './bounds';
+import { Budget } from './budget';
 import { checkLayout } from './check-layout';
-import { firstFit } from './first-fit';
-import { toProblem, totalSize } from './problem';
+import { firstFit } from './fill';
+import { gatherOffcuts } from './gather-offcuts';
+import { problemOf, sum, type Problem } from './problem';
+import { search } from './search';
 import type { Demand, Packing } from './types';
 
+/** For one call of `pack`: about a quarter of a second on Hermes. */
+const SEARCH_STEPS = 7_000_000;
+const TIDYING_STEPS = 200_000;
+/** What a cut costs outside the search, from reading it to laying it out. A long list searches less. */
+const STEPS_PER_CUT = 1000;
+
+interface Material {
+  demands: readonly Demand[];
+  place: number;
+  problem: Problem;
+  batches: Batch[];
+  bound: number;
+}
+
+const boardCount = (batches: readonly Batch[]): number => sum(batches.map((batch) => batch.count));
+
+function startMaterial(demands: readonly Demand[], place: number, stock: Ticks, kerf: Ticks): Material {
+  // A board of n pieces holds n - 1 kerfs, so one more kerf on each piece and on the stock cancels out.
+  const sizes = demands.map(({ length }) => length + kerf);
+  const problem = problemOf(
+    sizes,
+    stock + kerf,
+    demands.map(({ qty }) => qty),
+  );
+  return {
+    demands,
+    place,
+    problem,
+    batches: joinSame(oneByOne(firstFit(problem))),
+    bound: boundByLength(problem),
+  };
+}
+
+/** First-fit's layout stands unless the search finds one with fewer boards. */
+function improve(material: Material, searching: Budget, tidying: Budget): void {
+  const { bins, bound } = search(material.problem, searching);
+  material.bound = Math.max(material.bound, bound);
+  if (bins.length >= boardCount(material.batches)) return;
+  material.batches = inSawOrder(
+    gatherOffcuts(inSawOrder(oneByOne(bins)), material.problem.capacity, tidying),
+  );
+}
+
 /** The boards for each material, in order. Every length is from one tick to `stock`. */
-export function pack(materials: readonly (readonly Demand[])[], stock: Ticks, kerf: Ticks): Packing[] {
-  return materials.map((demands) => {
-    const { problem, lengths } = toProblem(demands, stock, kerf);
-    const bins = firstFit(problem);
-    const patterns = bins.map((bin) => ({ lengths: bin.map((kind) => lengths[kind]!), count: 1 }));
+export function pack(lists: readonly (readonly Demand[])[], stock: Ticks, kerf: Ticks): Packing[] {
+  const materials = lists.map((demands, place) => startMaterial(demands, place, stock, kerf));
+  const budget = new Budget(SEARCH_STEPS - STEPS_PER_CUT * sum(lists.map((demands) => demands.length)));
+
+  // Each gets an equal share of what is left. The simplest go first, and pass on what they do not use.
+  const unproved = materials
+    .filter(({ batches, bound }) => boardCount(batches) > bound)
+    .sort((a, b) => a.problem.sizes.length - b.problem.sizes.length || a.place - b.place);
+  unproved.forEach((material, done) => {
+    const tidying = new Budget(TIDYING_STEPS / unproved.length);
+    budget.lend(budget.left / (unproved.length - done), (share) => improve(material, share, tidying));
+  });
+
+  return materials.map(({ demands, batches, bound }) => {
+    const patterns = batches.map(({ bin, count }) => ({ lengths: bin.map((size) => size - kerf), count }));
     checkLayout(patterns, demands, stock, kerf);
-    return { patterns, provedFewest: bins.length === Math.ceil(totalSize(problem) / problem.capacity) };
+    return { patterns, provedFewest: boardCount(batches) === bound };
   });
 }

@@ -1,40 +1,38 @@
-import { gcd, type Ticks } from '../length/ticks';
-import type { Demand } from './types';
+import { gcd } from '../length/ticks';
 
-/** Plain bin packing in whole numbers. A kind is a distinct length, and kind 0 is the longest. */
+/** Plain bin packing, with no kerf. A kind is a place in `sizes`, which are distinct and descend. */
 export interface Problem {
   sizes: readonly number[];
   counts: readonly number[];
   capacity: number;
 }
 
-/** One board: the kind of each piece on it. */
+/** One board: the size of each piece on it. */
 export type Bin = readonly number[];
 
-/**
- * A board of n pieces holds n - 1 kerfs, so adding one kerf to every piece and to the stock takes
- * the kerf out of the problem. `lengths` maps each kind back to its length.
- */
-export function toProblem(
-  demands: readonly Demand[],
-  stock: Ticks,
-  kerf: Ticks,
-): { problem: Problem; lengths: Ticks[] } {
-  const wanted = new Map<Ticks, number>();
-  for (const { length, qty } of demands) wanted.set(length, (wanted.get(length) ?? 0) + qty);
-  const lengths = [...wanted.keys()].sort((a, b) => b - a);
-  const unit = lengths.reduce((divisor, length) => gcd(length + kerf, divisor), 0);
-  const problem = {
-    sizes: lengths.map((length) => (length + kerf) / unit),
-    counts: lengths.map((length) => wanted.get(length)!),
-    capacity: Math.floor((stock + kerf) / unit),
+export const descending = (a: number, b: number): number => b - a;
+export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
+
+/** The problem of packing these pieces, which may come in any order and repeat a size. */
+export function problemOf(sizes: readonly number[], capacity: number, counts?: readonly number[]): Problem {
+  const wanted = new Map<number, number>();
+  sizes.forEach((size, place) => {
+    const count = counts?.[place] ?? 1;
+    if (count > 0) wanted.set(size, (wanted.get(size) ?? 0) + count);
+  });
+  const distinct = [...wanted.keys()].sort(descending);
+  // Every load is a multiple of the sizes' common divisor, so room past the last multiple is no use.
+  const unit = distinct.reduce((divisor, size) => gcd(size, divisor), 0) || 1;
+  return {
+    sizes: distinct,
+    counts: distinct.map((size) => wanted.get(size)!),
+    capacity: capacity - (capacity % unit),
   };
-  return { problem, lengths };
 }
 
-/** The first kind no longer than `room`, or `sizes.length` if none is. */
-export function firstFitting(sizes: readonly number[], room: number): number {
-  let low = 0;
+/** The first kind, from `from` on, that is no longer than `room`, or `sizes.length` if none is. */
+export function firstFitting(sizes: readonly number[], room: number, from = 0): number {
+  let low = from;
   let high = sizes.length;
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -45,5 +43,5 @@ export function firstFitting(sizes: readonly number[], room: number): number {
 }
 
 export function totalSize({ sizes, counts }: Problem): number {
-  return sizes.reduce((sum, size, kind) => sum + size * counts[kind]!, 0);
+  return sizes.reduce((total, size, kind) => total + size * counts[kind]!, 0);
 }

@@ -1,0 +1,35 @@
+import { descending, type Bin } from './problem';
+
+/** `count` boards cut the same way. */
+export interface Batch {
+  bin: Bin;
+  count: number;
+}
+
+/** Negative if `a` has the longer piece at the first place where they differ. */
+function compareBins(a: Bin, b: Bin): number {
+  let place = 0;
+  while (place < a.length && a[place] === b[place]) place += 1;
+  return (b[place] ?? 0) - (a[place] ?? 0);
+}
+
+export const oneByOne = (bins: readonly Bin[]): Batch[] => bins.map((bin) => ({ bin, count: 1 }));
+
+/** Joins neighbours that are cut the same way. */
+export function joinSame(batches: readonly Batch[]): Batch[] {
+  const joined: Batch[] = [];
+  for (const { bin, count } of batches) {
+    const last = joined[joined.length - 1];
+    if (last && (last.bin === bin || compareBins(last.bin, bin) === 0)) last.count += count;
+    else joined.push({ bin, count });
+  }
+  return joined;
+}
+
+/** Longest cuts first, on each board and down the list, with identical boards together. */
+export function inSawOrder(batches: readonly Batch[]): Batch[] {
+  const sorted = batches
+    .filter(({ bin }) => bin.length > 0)
+    .map(({ bin, count }) => ({ bin: bin.slice().sort(descending), count }));
+  return joinSame(sorted.sort((a, b) => compareBins(a.bin, b.bin)));
+}

@@ -1,0 +1,94 @@
+import type { Budget } from './budget';
+import type { Problem } from './problem';
+
+interface Item {
+  readonly kind: number;
+  readonly size: number;
+  readonly count: number;
+  worth: number;
+  worthPerSize: number;
+  /** The least size, of this item and those after it, that is worth anything. */
+  shortestOnward: number;
+}
+
+export interface DearestBoard {
+  /** The size of each piece. Empty if no board was found to beat the floor. */
+  sizes: number[];
+  worth: number;
+  /** Whether the search ran to its end, so that no board at all is worth more than `worth`. */
+  isCertain: boolean;
+}
+
+/** Finds the board whose pieces are worth most, by branch and bound. Its cost does not grow with ticks. */
+export class Knapsack {
+  /** Best value first. Kept between calls, since prices move little. */
+  private readonly items: Item[];
+
+  constructor(private readonly problem: Problem) {
+    this.items = problem.sizes.map((size, kind) => {
+      return { kind, size, count: problem.counts[kind]!, worth: 0, worthPerSize: 0, shortestOnward: size };
+    });
+  }
+
+  /** `worths` and `floor` are whole numbers. Once a board beats `floor`, it stops at `patience` steps. */
+  dearest(worths: Int32Array, floor: number, patience: number, budget: Budget): DearestBoard {
+    this.rank(worths, budget);
+    const { items } = this;
+    const path: number[] = [];
+    let depth = 0;
+    let room = this.problem.capacity;
+    let worth = 0;
+    let best: number[] = [];
+    let bestWorth = floor;
+    let dropped = { size: Infinity, worth: 0 };
+    let steps = 0;
+    let limit = budget.left;
+    for (let at = 0; depth >= 0 && steps < limit; at += 1, steps += 2) {
+      const item = items[at];
+      // Worths are whole, so a better board is better by 1 or more: rounding error cannot hide it.
+      if (item && room >= item.shortestOnward && worth + room * item.worthPerSize > bestWorth + 0.5) {
+        // A piece no shorter and no dearer than the one just dropped cannot do better in its place.
+        if (item.size > room || (item.size >= dropped.size && item.worth <= dropped.worth)) continue;
+        for (let copies = item.count; copies > 0 && item.size <= room; copies -= 1, steps += 3) {
+          path[depth++] = at;
+          room -= item.size;
+          worth += item.worth;
+        }
+        if (worth <= bestWorth) continue;
+        bestWorth = worth;
+        best = path.slice(0, depth);
+        steps += 5 + depth;
+        limit = Math.min(limit, patience);
+      } else if (--depth >= 0) {
+        at = path[depth]!;
+        dropped = items[at]!;
+        room += dropped.size;
+        worth -= dropped.worth;
+      }
+    }
+    budget.spend(steps);
+    return { sizes: best.map((at) => items[at]!.size), worth: bestWorth, isCertain: depth < 0 };
+  }
+
+  /** An insertion sort: quick on an order that is nearly right, and the same on every engine. */
+  private rank(worths: Int32Array, budget: Budget): void {
+    const { items } = this;
+    let moves = 0;
+    for (let from = 0; from < items.length; from += 1) {
+      const item = items[from]!;
+      item.worth = worths[item.kind]!;
+      const worthPerSize = (item.worthPerSize = item.worth / item.size);
+      let to = from;
+      for (; to > 0 && items[to - 1]!.worthPerSize < worthPerSize; to -= 1) items[to] = items[to - 1]!;
+      items[to] = item;
+      moves += from - to;
+    }
+    let shortest = Infinity;
+    for (let at = items.length - 1; at >= 0; at -= 1) {
+      const item = items[at]!;
+      if (item.worth > 0 && item.size < shortest) shortest = item.size;
+      item.shortestOnward = shortest;
+    }
+    budget.spend(6 * items.length + 1.5 * moves);
+  }
+}

@@ -1,0 +1,79 @@
+import { quickBound } from './bounds';
+import type { Budget } from './budget';
+import { fill, firstFit } from './fill';
+import { sum, totalSize, type Bin, type Problem } from './problem';
+import { relax } from './relax';
+import { coarsen, roundDown } from './rounding';
+import { sureBoards } from './sure-boards';
+import { BOLD, GENTLE, swapSearch } from './swap-search';
+
+export interface Solution {
+  bins: Bin[];
+  /** No layout has fewer boards than this. */
+  bound: number;
+}
+
+const FILL_RETRIES = 40;
+/** The relaxation's cost grows with the cube of the kinds. Past this many it is run on groups of them. */
+const MOST_EXACT_KINDS = 100;
+const GROUPS = 45;
+
+const fewer = (first: Bin[], second: Bin[]): Bin[] => (second.length < first.length ? second : first);
+
+/** The quick bound, and the better of first-fit and filling each board as full as can quickly be found. */
+function firstSolution(problem: Problem, budget: Budget): Solution {
+  const plain = firstFit(problem);
+  const bound = quickBound(problem, plain.length);
+  budget.spend(200 + 25 * sum(problem.counts) + 30 * problem.sizes.length);
+  if (plain.length === bound) return { bins: plain, bound };
+  const goodRoom = (problem.capacity - totalSize(problem) / bound) / 2;
+  const full = budget.lend(budget.left / 4, (loan) =>
+    fill(problem, { retries: FILL_RETRIES, goodRoom, budget: loan }),
+  );
+  return { bins: fewer(plain, full), bound };
+}
+
+/** A short search, which costs less than the relaxation would and often makes it needless. */
+function bySwapsFirst(problem: Problem, { bins, bound }: Solution, budget: Budget): Solution {
+  const kinds = problem.sizes.length;
+  // With many pieces of few lengths the relaxation is cheap, and gives fewer patterns than swaps do.
+  if (kinds <= 40 && sum(problem.counts) >= 5 * kinds) return { bins, bound };
+  const steps = Math.min(0.15 * budget.left, 10 * kinds * kinds * kinds);
+  return { bins: budget.lend(steps, (loan) => swapSearch(problem, bins, bound, GENTLE, loan)), bound };
+}
+
+/** Solves the relaxation, cuts its whole boards, and packs the few pieces that remain. */
+function byRelaxation(problem: Problem, solution: Solution, budget: Budget): Solution {
+  const isExact = problem.sizes.length <= MOST_EXACT_KINDS;
+  // Grouping wastes some length, so it is of no use for the last board, and it proves nothing.
+  if (!isExact && solution.bins.length === solution.bound + 1) return solution;
+  const relaxed = isExact ? problem : coarsen(problem, GROUPS);
+  const relaxation = budget.lend(budget.left / 2, (loan) =>
+    isExact
+      ? relax(relaxed, solution.bins, solution.bound, loan)
+      : relax(relaxed, firstFit(relaxed), 0, loan),
+  );
+  const bound = isExact ? relaxation.bound : solution.bound;
+  if (solution.bins.length === bound) return { ...solution, bound };
+
+  const { whole, rest } = roundDown(problem, relaxation.mix);
+  budget.spend(30 * sum(problem.counts));
+  const tail = firstSolution(rest, budget);
+  const goal = Math.max(tail.bound, bound - whole.length);
+  const last = budget.lend(budget.left / 10, (loan) => swapSearch(rest, tail.bins, goal, GENTLE, loan));
+  return { bins: fewer([...whole, ...last], solution.bins), bound };
+}
+
+function bySwapsToTheEnd(problem: Problem, { bins, bound }: Solution, budget: Budget): Solution {
+  return { bins: swapSearch(problem, bins, bound, BOLD, budget), bound };
+}
+
+/** Tries ever dearer ways to save boards, until the count meets the bound or the budget runs out. */
+export function search(problem: Problem, budget: Budget): Solution {
+  const { sure, rest } = sureBoards(problem);
+  let solution = firstSolution(rest, budget);
+  for (const improve of [bySwapsFirst, byRelaxation, bySwapsToTheEnd]) {
+    if (solution.bins.length > solution.bound && budget.left > 0) solution = improve(rest, solution, budget);
+  }
+  return { bins: [...sure, ...solution.bins], bound: sure.length + solution.bound };
+}
