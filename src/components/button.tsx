@@ -32,18 +32,17 @@ export function Button({ title, kind = 'plain', leading, style, ...rest }: Props
   );
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-}: {
+interface IconButtonProps {
   icon: IconName;
   label: string;
+  boxed?: boolean;
   onPress(): void;
-}): ReactElement {
+}
+
+export function IconButton({ icon, label, boxed = false, onPress }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.icon}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.icon, boxed && styles.boxed]}>
       <Icon name={icon} />
     </Touchable>
   );
@@ -66,4 +65,5 @@ const useStyles = makeStyles((colors) => ({
   disabled: { backgroundColor: colors.ground, borderColor: colors.border, borderStyle: 'dashed' },
   title: { flexShrink: 1, textAlign: 'center' },
   icon: { alignItems: 'center' },
+  boxed: { ...BOX, borderColor: colors.border, backgroundColor: colors.paper },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { Text } from './text';
 import { makeStyles, SPACE } from './theme';
@@ -11,17 +11,35 @@ function Cells(props: ViewProps): ReactElement {
   return <View {...props} style={styles.grid} />;
 }
 
-export interface Figure {
+/** Equal columns: as many as have room for `cellWidth` at the system's text size, up to `most`. */
+function useColumns(most: number, cellWidth: number): ViewStyle {
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor((width - 2 * SPACE.m) / (cellWidth * fontScale));
+  // A little under its share, to leave room for the rules.
+  return { flexGrow: 1, flexBasis: `${90 / Math.max(1, Math.min(most, fitting))}%` };
+}
+
+const FIGURE_DIGIT_WIDTH = 11;
+
+interface Figure {
   name: string;
   value: string;
 }
 
 export function FigureCells({ figures }: { figures: Figure[] }): ReactElement {
+  const digits = Math.max(9, ...figures.map(({ value }) => value.length));
+  const column = useColumns(3, digits * FIGURE_DIGIT_WIDTH + SPACE.m);
   const styles = useStyles();
   return (
     <Cells>
       {figures.map(({ name, value }) => (
-        <View key={name} accessible role="group" aria-label={`${name} ${value}`} style={styles.figure}>
+        <View
+          key={name}
+          accessible
+          role="group"
+          aria-label={`${name} ${value}`}
+          style={[column, styles.figure]}
+        >
           <Text variant="label">{name}</Text>
           <Text variant="figure">{value}</Text>
         </View>
@@ -45,6 +63,7 @@ interface ChoiceProps<Value> {
 
 /** One of a few, the current one inverted. */
 export function ChoiceCells<Value>({ label, choices, current, onChoose }: ChoiceProps<Value>): ReactElement {
+  const column = useColumns(4, 72);
   const styles = useStyles();
   return (
     <Cells role="radiogroup" aria-label={label}>
@@ -58,7 +77,7 @@ export function ChoiceCells<Value>({ label, choices, current, onChoose }: Choice
             aria-label={[choice.title, choice.note].join(' ').trim()}
             filled={chosen}
             onPress={() => onChoose(choice)}
-            style={[styles.choice, chosen && styles.chosen]}
+            style={[column, styles.choice, chosen && styles.chosen]}
           >
             <Text variant="strong" tone={chosen ? 'paper' : 'ink'}>
               {choice.title}
@@ -77,13 +96,7 @@ export function ChoiceCells<Value>({ label, choices, current, onChoose }: Choice
 
 const useStyles = makeStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, paddingTop: 1, backgroundColor: colors.rule },
-  figure: {
-    flexGrow: 1,
-    minWidth: '33%',
-    padding: SPACE.s,
-    paddingLeft: SPACE.m,
-    backgroundColor: colors.paper,
-  },
-  choice: { flexGrow: 1, minWidth: '24.6%', alignItems: 'center', padding: 2, backgroundColor: colors.paper },
+  figure: { padding: SPACE.s, backgroundColor: colors.paper },
+  choice: { alignItems: 'center', padding: 2, backgroundColor: colors.paper },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Row } from './layout';
 import { Text } from './text';
-import { BOX, FONT, makeStyles, SPACE, TOUCH, useColors } from './theme';
+import { BOX, TYPE, makeStyles, SPACE, TOUCH, useColors } from './theme';
 
 interface InputProps extends TextInputProps {
   label: string;
@@ -77,10 +77,8 @@ const useStyles = makeStyles((colors) => ({
     outlineColor: colors.accent,
     backgroundColor: colors.paper,
     color: colors.ink,
-    fontFamily: FONT.regular,
+    ...TYPE.regular,
     fontSize: 16,
-    // Inter would draw a typed 2x4 as 2×4.
-    fontVariant: ['no-contextual'],
   },
   invalid: { borderColor: colors.danger, borderWidth: 2.5, outlineColor: colors.danger },
   field: { padding: 6, paddingLeft: SPACE.m, gap: SPACE.s },

@@ -8,6 +8,7 @@ const PATHS = {
   back: 'M15 5l-7 7 7 7',
   next: 'M9 5l7 7-7 7',
   backspace: 'M8 5h13v14H8l-6-7zM11.5 9.5l5 5m0-5l-5 5',
+  minus: 'M6 12h12',
   box: 'M4 4h16v16H4z',
   ticked: 'M4 4h16v16H4zM8 12l3 3 5-6',
   jobs: 'M3 4h18v5H3zM3 15h18v5H3zM14 4v5M9 15v5M16 15v5',

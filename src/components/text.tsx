@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { FONT, makeStyles } from './theme';
-
-const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
+import { makeStyles, TYPE } from './theme';
 
 const variants = StyleSheet.create({
-  title: { fontFamily: FONT.slab, fontSize: 22 },
-  figure: { fontFamily: FONT.slab, fontSize: 18, ...tabular },
-  body: { fontFamily: FONT.regular, fontSize: 16 },
-  strong: { fontFamily: FONT.strong, fontSize: 16 },
-  small: { fontFamily: FONT.regular, fontSize: 14 },
-  label: { fontFamily: FONT.strong, fontSize: 12, letterSpacing: 0.8, textTransform: 'uppercase' },
+  title: { ...TYPE.slab, fontSize: 22 },
+  figure: { ...TYPE.slab, fontSize: 18 },
+  body: { ...TYPE.regular, fontSize: 16 },
+  strong: { ...TYPE.strong, fontSize: 16 },
+  small: { ...TYPE.regular, fontSize: 14 },
+  label: { ...TYPE.strong, fontSize: 12, letterSpacing: 0.8, textTransform: 'uppercase' },
 });
 
 const useTones = makeStyles((colors) => ({

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export type Scheme = 'light' | 'dark';
 
@@ -37,7 +37,13 @@ export const COLORS: Record<Scheme, Colors> = {
   },
 };
 
-export const FONT = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', slab: 'RobotoSlab_700Bold' };
+export const TYPE = {
+  // Left to its contextual forms, Inter draws the lumber size 2x4 as 2×4.
+  regular: { fontFamily: 'Inter_400Regular', fontVariant: ['no-contextual'] },
+  strong: { fontFamily: 'Inter_600SemiBold', fontVariant: ['no-contextual'] },
+  // Spaced out, or 17 1/2 reads as 171/2.
+  slab: { fontFamily: 'RobotoSlab_700Bold', fontVariant: ['tabular-nums'], letterSpacing: 0.6 },
+} satisfies Record<string, TextStyle>;
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const TOUCH = 48;
 export const BOX = { borderWidth: 1.5, borderRadius: 2 };

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon';
-import { BOX, FONT, useColors } from '@/components/theme';
+import { BOX, TYPE, useColors } from '@/components/theme';
 
 function tab(title: string, icon: IconName): ComponentProps<typeof Tabs.Screen>['options'] {
   return {
@@ -30,7 +30,7 @@ export function AppTabs(): ReactElement {
         tabBarActiveBackgroundColor: colors.tint,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'beside-icon',
-        tabBarLabelStyle: { fontFamily: FONT.strong, fontSize: 15 },
+        tabBarLabelStyle: { ...TYPE.strong, fontSize: 15 },
         tabBarStyle: {
           backgroundColor: colors.paper,
           borderTopColor: colors.border,

@@ -29,6 +29,6 @@ test.each([60, 400])(
     const sheet = phone.page.frameLocator('iframe');
     expect(await sheet.locator('h1').textContent()).toBe('<i>Porch</i>');
     expect(await sheet.locator('.tick').count()).toBe(count);
-    expect(await sheet.locator('.cut').last().textContent()).toBe('50" × 1 <part>');
+    expect(await sheet.locator('.cut').last().textContent()).toBe('50" × 1 (<part>)');
   },
 );

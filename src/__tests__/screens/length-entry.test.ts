@@ -96,7 +96,7 @@ test.each([
 test('defaults reach new jobs, and an invalid one leaves the default as it was', async () => {
   await tap('Settings');
   await type('Default kerf', '3/32');
-  await keys('Default stock length', '1', '3', '0', '0');
+  await keys('Default stock', '1', '3', '0', '0');
   expectText(/Too long.*New jobs still use 96"/);
 
   await launch(storage);

@@ -78,12 +78,12 @@ test('any two runs can be compared, and a past run opens read-only and unchanged
 });
 
 test('the print holds every cut and a tick box for each board, with names and labels as text', async () => {
-  await runJob({ 'Job name': '<b>A & B</b>', 'Cut list': '60x3 <img src=a>\n50' });
+  await runJob({ 'Job name': '<b>A & B</b>', 'Cut list': '60x3 <img src=a> leg\n50' });
   await tap('Print/PDF');
   const [html] = services.printer.print.mock.lastCall;
   const page = html.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
   expect(page).toContain('<h1><b>A & B</b></h1>');
-  expect(page).toContain('60" × 1 <img src=a>');
+  expect(page).toContain('60" × 1 (<img src=a> leg)');
   expect(page).toContain('50" × 1');
   expect(html).not.toMatch(/<img|<b>A/);
   expect(html.match(/class="tick"/g)).toHaveLength(4);

@@ -1,16 +1,15 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { Warning } from '@/components/message';
 import { Footer, page, Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { MAX_RUNS, type Run } from '@/features/core/model';
 import type { Loaded } from '@/features/core/ports';
-import { describeChanges } from '@/features/core/run/compare';
 import { useDisplayMode, useJob, useRuns } from '@/features/state/hooks';
 import { NotFoundScreen } from '@/navigation/dead-ends';
 import { go, useJobParams } from '@/navigation/links';
 
+import { Changes } from './changes';
 import { RunRow } from './run-row';
 
 export function CompareScreen(): ReactElement {
@@ -42,7 +41,6 @@ function RunTable({ runs: { value, incomplete } }: { runs: Loaded<Run[]> }): Rea
     [],
   );
   const [newer, older] = runs.filter(({ id }) => picks.includes(id));
-  const [boards, yieldPct, ...lengths] = newer && older ? describeChanges(older, newer, mode) : [];
 
   return (
     <>
@@ -60,23 +58,7 @@ function RunTable({ runs: { value, incomplete } }: { runs: Loaded<Run[]> }): Rea
         initialNumToRender={6}
       />
       <Footer>
-        <View aria-live="polite" style={page.fill}>
-          {newer && older ? (
-            <>
-              <Text variant="label">
-                From run {older.number} to run {newer.number}
-              </Text>
-              <Text variant="title">{`${boards}, ${yieldPct}`}</Text>
-              <Text>{lengths.join(', ')}</Text>
-            </>
-          ) : (
-            <Text>
-              {runs.length < 2
-                ? 'Change the job and run it again to see the difference.'
-                : 'Pick two runs to see the difference.'}
-            </Text>
-          )}
-        </View>
+        <Changes newer={newer} older={older} runCount={runs.length} />
       </Footer>
     </>
   );

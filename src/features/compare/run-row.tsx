@@ -31,26 +31,17 @@ export const RunRow = memo(function RunRow({ run, mode, picked, onPick }: Props)
   return (
     <View style={[styles.row, picked && styles.picked]}>
       <Touchable
-        role="checkbox"
-        aria-checked={picked}
-        aria-label={`Pick run ${run.number}`}
-        onPress={() => onPick(run.id)}
-        style={styles.pick}
-      >
-        <Icon name={picked ? 'ticked' : 'box'} tone={picked ? 'accent' : 'ink'} />
-      </Touchable>
-      <Touchable
         accessibilityHint="Opens its results"
         onPress={() => go.toPastRun(run.jobId, run.id)}
         style={styles.open}
       >
-        <View style={styles.title}>
+        <View style={[styles.title, styles.besidePick]}>
           <Text variant="strong" style={styles.titleText}>
             Run {run.number} · {formatTime(run.createdAt)}
           </Text>
           <Icon name="next" tone="muted" />
         </View>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" style={styles.besidePick}>
           {inputs.filter((input) => input !== null).join(' · ')}
         </Text>
         <View style={styles.figures}>
@@ -66,24 +57,36 @@ export const RunRow = memo(function RunRow({ run, mode, picked, onPick }: Props)
           ))}
         </View>
       </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-checked={picked}
+        aria-label={`Pick run ${run.number}`}
+        onPress={() => onPick(run.id)}
+        style={styles.pick}
+      >
+        <Icon name={picked ? 'ticked' : 'box'} tone={picked ? 'accent' : 'ink'} />
+      </Touchable>
     </View>
   );
 });
 
 const useStyles = makeStyles((colors) => ({
   row: {
-    flexDirection: 'row',
     backgroundColor: colors.paper,
-    borderBottomWidth: 1,
+    borderWidth: 1,
+    // Neighbours share one rule.
+    marginBottom: -1,
     borderColor: colors.border,
   },
   picked: { backgroundColor: colors.tint },
-  pick: { width: TOUCH, alignItems: 'center' },
-  open: { flex: 1, gap: 2, paddingVertical: SPACE.s, paddingRight: SPACE.s },
+  // Over the row's corner, so that the figures have its whole width.
+  pick: { position: 'absolute', top: SPACE.xs, alignItems: 'center' },
+  besidePick: { marginLeft: TOUCH - SPACE.m },
+  open: { gap: 2, padding: SPACE.s, paddingLeft: SPACE.m },
   title: { flexDirection: 'row', alignItems: 'center' },
   titleText: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, marginTop: SPACE.xs },
-  narrow: { minWidth: '20%' },
-  wide: { flexGrow: 1, minWidth: '26%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, marginTop: SPACE.xs },
+  narrow: { minWidth: '18%' },
+  wide: { minWidth: '27%' },
   value: { fontSize: 16 },
 }));

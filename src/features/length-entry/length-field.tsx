@@ -6,7 +6,7 @@ import { ChoiceCells } from '@/components/cells';
 import { Field } from '@/components/field';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { FONT, makeStyles } from '@/components/theme';
+import { TYPE, makeStyles } from '@/components/theme';
 import { echoOf } from '@/features/core/length/echo';
 import { FIELD_RULES, readLengthField, type LengthFieldName } from '@/features/core/length/fields';
 import type { DisplayMode } from '@/features/core/length/format';
@@ -87,6 +87,6 @@ export const LengthField = memo(function LengthField(props: Props): ReactElement
 });
 
 const useStyles = makeStyles((colors) => ({
-  input: { fontFamily: FONT.slab, fontSize: 20 },
+  input: { ...TYPE.slab, fontSize: 20 },
   focused: { backgroundColor: colors.tint },
 }));

@@ -58,12 +58,12 @@ export function ImageSheet({ title, report, ...view }: Props): ReactElement {
             )}
             {groups.map((group) => (
               <View key={group.first} style={styles.board}>
-                <BoardBar shape={barShape(group.board, report, BAR, mode)} size={BAR} />
                 <View style={styles.caption}>
                   <Line variant="strong">{`${describeBoards(group)}${group.count > 1 ? ` ×${group.count}` : ''}`}</Line>
                   <Line style={styles.cuts}>{inOneLine(countPieces(group.board.pieces))}</Line>
                   <Line tone="muted">{describeOffcut(group.board, mode)}</Line>
                 </View>
+                <BoardBar shape={barShape(group.board, report, BAR, mode)} size={BAR} />
               </View>
             ))}
           </Fragment>

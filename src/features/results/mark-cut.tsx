@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/layout';
-import { page } from '@/components/screen';
 import { Text } from '@/components/text';
+import { SPACE } from '@/components/theme';
 import { describeBoards } from '@/features/core/run/describe';
 import type { BoardGroup } from '@/features/core/run/layout';
 
@@ -22,7 +21,7 @@ interface Props {
 export function MarkCut({ group, cutCount, onMark }: Props): ReactElement | null {
   const done = cutCount === group.count;
   const progress = (
-    <Text variant="strong" tone={done ? 'accent' : 'ink'} aria-live="polite" style={page.grow}>
+    <Text variant="strong" tone={done ? 'accent' : 'ink'} aria-live="polite" style={styles.progress}>
       {cutCount} of {group.count} cut
     </Text>
   );
@@ -37,14 +36,23 @@ export function MarkCut({ group, cutCount, onMark }: Props): ReactElement | null
   if (group.count === 1)
     return <Button {...mark} role="checkbox" aria-checked={done} onPress={() => onMark(group, !done)} />;
   return (
-    <Row style={styles.group}>
+    // Never wraps: Mark cut must stay under the thumb from one tap to the next.
+    <View style={styles.group}>
       {progress}
       {cutCount > 0 && (
-        <Button title="Untick" aria-label={`Untick one of ${boards}`} onPress={() => onMark(group, false)} />
+        <IconButton
+          icon="minus"
+          label={`Untick one of ${boards}`}
+          boxed
+          onPress={() => onMark(group, false)}
+        />
       )}
       <Button {...mark} disabled={done} onPress={() => onMark(group, true)} />
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ group: { width: '100%', justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  group: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  progress: { flexGrow: 1, flexShrink: 1 },
+});

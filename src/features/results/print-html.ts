@@ -17,7 +17,7 @@ h2 { font-size: 13pt; margin-top: 12pt; break-after: avoid }
 .count { font-size: 22pt; font-weight: bold }
 header { margin-bottom: 10pt }
 section { padding: 6pt 0 4pt; border-top: 0.75pt solid #000; break-inside: avoid }
-svg { display: block; width: 100%; margin-bottom: 3pt }
+svg { display: block; width: 100%; overflow: visible; margin-bottom: 3pt }
 .offcut { float: right }
 .tick { display: inline-block; width: 11pt; height: 11pt; margin-right: 5pt; border: 1pt solid #000; vertical-align: -2pt }
 .cut { display: inline-block; margin-right: 20pt }`;
@@ -34,7 +34,7 @@ function barHtml({ board }: BoardGroup, report: Report): string {
   );
   return `<svg viewBox="0 0 ${BAR.width} ${BAR.height}" font-size="${BAR.fontSize}" text-anchor="middle">
 <g fill="none" stroke="#000"><path d="${hatch}" stroke-width="0.6"/><path d="${kerfs}" stroke-width="1.5"/>
-<rect width="${BAR.width}" height="${BAR.height}" stroke-width="2"/></g>${texts.join('')}</svg>`;
+<rect width="${BAR.width}" height="${BAR.height}"/></g>${texts.join('')}</svg>`;
 }
 
 function groupHtml(group: BoardGroup, report: Report): string {

@@ -69,4 +69,4 @@ function Results({ job, run, readOnly }: { job: Job; run: Run; readOnly: boolean
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: '45%' } });

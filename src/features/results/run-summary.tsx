@@ -57,7 +57,7 @@ export function RunSummary({ report }: { report: Report }): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   head: { padding: SPACE.m, gap: SPACE.m },
-  stamp: { padding: 3, borderWidth: 3, borderColor: colors.accent, borderRadius: 4 },
+  stamp: { flexGrow: 1, padding: 3, borderWidth: 3, borderColor: colors.accent, borderRadius: 4 },
   stampInside: {
     alignItems: 'center',
     padding: SPACE.s,
@@ -66,6 +66,6 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.accent,
   },
   count: { fontSize: 72 },
-  facts: { flexGrow: 1, width: 150, gap: SPACE.xs },
-  note: { padding: SPACE.s, paddingLeft: SPACE.m, borderTopWidth: 1, borderColor: colors.rule },
+  facts: { flexGrow: 99, width: 150, gap: SPACE.xs },
+  note: { padding: SPACE.s, borderTopWidth: 1, borderColor: colors.rule },
 }));

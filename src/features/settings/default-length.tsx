@@ -10,7 +10,7 @@ const SETTING = { stock: 'defaultStock', kerf: 'defaultKerf' } as const;
 export function DefaultLength({ name }: { name: LengthFieldName }): ReactElement {
   const settings = useAppState((state) => state.settings);
   const { changeSettings } = useActions();
-  const { title, format } = FIELD_RULES[name];
+  const { format } = FIELD_RULES[name];
   const saved = settings[SETTING[name]];
   const [text, setText] = useState(() => format(saved, 'fraction'));
   // 1300 passes through 1, 13 and 130, none of which was meant.
@@ -19,7 +19,7 @@ export function DefaultLength({ name }: { name: LengthFieldName }): ReactElement
   return (
     <LengthField
       name={name}
-      label={`Default ${title.toLowerCase()}`}
+      label={`Default ${name}`}
       text={text}
       mode={settings.displayMode}
       errorSuffix={`New jobs still use ${format(saved, settings.displayMode)}.`}

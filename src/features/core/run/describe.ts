@@ -23,8 +23,9 @@ export const describeBoards = ({ first, count }: BoardGroup): string =>
 export const describeCut = ({ length, qty }: Omit<PieceCount, 'label'>, mode: DisplayMode): string =>
   `${formatLength(length, mode)} × ${qty}`;
 
+/** In brackets, so that a label's own numbers cannot run on from the quantity. */
 export const describePiece = (piece: PieceCount, mode: DisplayMode): string =>
-  `${describeCut(piece, mode)} ${piece.label ?? ''}`.trim();
+  describeCut(piece, mode) + (piece.label === null ? '' : ` (${piece.label})`);
 
 export function describeOffcut({ pieces, kerfCount, offcut }: Board, mode: DisplayMode): string {
   if (offcut === 0) return 'No offcut';

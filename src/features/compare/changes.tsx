@@ -1,0 +1,42 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { page } from '@/components/screen';
+import { Text } from '@/components/text';
+import type { Run } from '@/features/core/model';
+import { describeChanges } from '@/features/core/run/compare';
+import { useDisplayMode } from '@/features/state/hooks';
+
+/** This panel does not scroll, so its text may grow only so far before it would hide the table. */
+function Line(props: ComponentProps<typeof Text>): ReactElement {
+  return <Text maxFontSizeMultiplier={1.3} {...props} />;
+}
+
+interface Props {
+  newer: Run | undefined;
+  older: Run | undefined;
+  runCount: number;
+}
+
+export function Changes({ newer, older, runCount }: Props): ReactElement {
+  const mode = useDisplayMode();
+  if (!newer || !older) {
+    const next = runCount < 2 ? 'Change the job and run it again' : 'Pick two runs';
+    return <Line style={page.fill}>{next} to see the difference.</Line>;
+  }
+  const [boards, yieldPct, ...lengths] = describeChanges(older, newer, mode);
+  return (
+    <View aria-live="polite" style={page.fill}>
+      <Line variant="label">
+        From run {older.number} to run {newer.number}
+      </Line>
+      <Line variant="title">{`${boards}, ${yieldPct}`}</Line>
+      <Line>{lengths.join(', ')}</Line>
+      {newer.unplaced.length + older.unplaced.length > 0 && (
+        <Line variant="small" tone="muted">
+          In a run that is short, yield, waste and kerf loss cover only the boards on hand.
+        </Line>
+      )}
+    </View>
+  );
+}
