@@ -14,10 +14,11 @@ export const MESSAGES = {
   'odd-digits': 'Some digits are raised or unusual. Type them plainly, as in 24 1/2.',
 
   note: 'No length here. Is it a note, or another material?',
-  heading: 'This ends like a heading. Is it a note, a material or a cut?',
+  heading: 'This looks like a heading. Is it a note, a material or a cut?',
   'numbered-note': 'Is this number a length, or part of a name?',
   'no-length': 'A quantity with no length.',
   'size-alone': 'A lumber size with no length. Is it the material of the cuts below?',
+  'unit-note': 'This names a unit, but bare numbers are read as inches. Put a unit on each length.',
   sentence: 'This reads like a sentence. Is it a cut?',
   summary: 'This looks like a total or a note about the job, not a cut.',
   hardware: 'This looks like hardware or supplies, not a cut.',
@@ -43,6 +44,7 @@ export const MESSAGES = {
   'two-lengths': 'This row has two different lengths. Which one is cut?',
   'unnamed-quantity': 'No column is headed Qty. Is a number in this row the quantity?',
   'ragged-row': 'The cells of this row do not match the header.',
+  'switched-off': 'This row is switched off in its table.',
   'open-quote': 'A quoted cell does not end on this line.',
   'beside-table': 'This is next to a table but is not a row of it. Is it a cut?',
 };

@@ -9,12 +9,11 @@ import {
   type Stock,
 } from './headings';
 import { readLine } from './line/read-line';
-import { doubt, isDoubt, type Reading, type Setting } from './reading';
+import { doubt, isDoubt, type Doubt, type Reading, type Setting } from './reading';
+import { isBoardLength } from './sizes';
 import type { SourceLine } from './source-lines';
-import { SPACES, splitCells } from './table/cells';
-import { readHeader, type Table } from './table/header';
-import { headerlessTables } from './table/headerless';
-import { readRow } from './table/read-row';
+import { unitIn } from './table/header';
+import { Tables } from './table/tables';
 
 /** A line's reading, or the note that says why it adds no cut. */
 export type Outcome = Reading | string;
@@ -22,46 +21,36 @@ export type Outcome = Reading | string;
 const GARBLED = /[\ufffd\0]|Â[ ¼-¾°]|â€|Ã[-"]/;
 const ODD_DIGITS = /[²³¹⁰-₉⅐⅑⅟]/;
 const NO_CONTENT = /^[\s,;|:=_*"'+.~-]*$/;
-const COUNTED_CUT = /^[^,;|\t]*\d"? ?[x×@] ?\d/i;
 
-/** Lines that would be cuts anywhere else, and so are not skipped along with a shopping list. */
-const CUT_LIKE: Cause[] = ['shopping-cut', 'which-quantity', 'one-or-two', 'extra-number', 'two-sizes'];
 const TITLE_LIKE: Cause[] = ['note', 'numbered-note', 'summary', 'sentence'];
+
+/** A line that could be a real cut gets a cause of its own, so it is not skipped with the things to buy. */
+function asPurchase({ cause, options }: Doubt): Doubt {
+  const length = options[0]?.drafts[0]?.length;
+  const isGoods = cause === 'hardware' || cause === 'sheet' || cause === 'feet-or-inches';
+  if (isGoods || length === undefined || isBoardLength(length)) return doubt('shopping', options);
+  return doubt(cause === 'shopping' ? 'shopping-cut' : cause, options);
+}
 
 /** Reads a list's lines in order, and remembers the headings and the table header above each. */
 export class ListReader {
   heading: Stock | null = null;
-  private table: Table | null = null;
   private isShopping = false;
   private hasCuts = false;
-  private lastRowNo = -1;
-  private readonly headers = new Map<SourceLine, Table>();
-  private readonly headerless: Map<SourceLine, Table>;
+  private readonly tables: Tables;
 
   constructor(
     lines: SourceLine[],
     private readonly stock: Ticks | null,
   ) {
-    for (const line of lines) {
-      // A column may be named `#`.
-      const header = /^#(?![,;|\t]| of )/.test(line.text) ? null : readHeader(line.raw);
-      if (header) this.headers.set(line, header);
-    }
-    const [firstHeader] = this.headers.keys();
-    this.headerless = headerlessTables(
-      lines.filter(({ lineNo }) => lineNo < (firstHeader?.lineNo ?? Infinity)),
-    );
+    this.tables = new Tables(lines);
   }
 
   read(line: SourceLine): Outcome {
     const { text, source } = line;
-    const header = this.headers.get(line);
-    if (text.startsWith('#') && !header) return this.readComment(text);
-    if (GARBLED.test(text)) return doubt('garbled');
-    if (header) {
-      [this.table, this.lastRowNo] = [header, line.lineNo];
-      return 'Table header';
-    }
+    if (text[0] !== '#' && GARBLED.test(text)) return doubt('garbled');
+    if (this.tables.openAt(line)) return 'Table header';
+    if (text[0] === '#') return this.readComment(text);
     if (NO_CONTENT.test(text)) return 'Empty row';
     const named = readNamedHeading(text, source);
     if (named) return this.open(named);
@@ -73,9 +62,8 @@ export class ListReader {
     }
     const title = this.readTitle(text.replace(/[,;|"\t]+/g, ' ').trim(), reading.cause);
     if (title !== null) return title;
-    return this.isShopping && !CUT_LIKE.includes(reading.cause)
-      ? doubt('shopping', reading.options)
-      : reading;
+    if (reading.cause === 'note' && unitIn(text) !== 'in') return doubt('unit-note');
+    return this.isShopping ? asPurchase(reading) : reading;
   }
 
   /** A Markdown heading is a comment, but to drop `## 2x4` would put two sizes on one board. */
@@ -101,17 +89,16 @@ export class ListReader {
     if (isCuts) this.isShopping = false;
     const heading = cause === 'size-alone' && !this.isShopping ? readSizeHeading(text) : null;
     if (heading) return this.open(heading);
-    const isAboveTable = this.headers.size > 0 && this.table === null && !this.isShopping;
+    const isAboveTable = this.tables.isAhead && !this.isShopping && unitIn(text) === 'in';
     const isOpening =
       !this.hasCuts && (isAboveTable ? TITLE_LIKE.includes(cause) : isCuts && cause === 'note');
     return isOpening || isPlainTitle(text) ? 'Title' : null;
   }
 
   private readCuts(line: SourceLine): Reading {
-    const { text, source, mayBeNumbered, lineNo } = line;
-    const table = this.table ?? this.headerless.get(line);
-    const setting: Setting = { stock: this.stock, mayBeNumbered, suspicion: this.suspicionAt(lineNo) };
-    const row = table && this.readAsRow(line, table, setting);
+    const { text, source, mayBeNumbered } = line;
+    const setting: Setting = { stock: this.stock, mayBeNumbered, suspicion: this.suspicionAt(line) };
+    const row = this.tables.readRow(line, setting);
     if (row) return row;
     if (ODD_DIGITS.test(text)) return doubt('odd-digits');
     const reading = readLine(text, source, setting);
@@ -119,38 +106,9 @@ export class ListReader {
     return doubt('heading', [{ choice: 'Cut as written', drafts: reading }]);
   }
 
-  private suspicionAt(lineNo: number): Setting['suspicion'] {
+  private suspicionAt(line: SourceLine): Setting['suspicion'] {
     if (this.isShopping) return 'shopping';
-    if (this.table === null) return this.headers.size > 0 && !this.hasCuts ? 'above-table' : null;
-    const isOtherUnit = this.table.columns.some(({ role, unit }) => role === 'length' && unit !== 'in');
-    return isOtherUnit || (lineNo === this.lastRowNo + 1 && this.table.columns.length > 1)
-      ? 'below-table'
-      : null;
-  }
-
-  /** Null for a line among the rows that is not one: a heading, a note or a plain cut. */
-  private readAsRow(line: SourceLine, table: Table, setting: Setting): Reading | null {
-    const { delimiter, columns } = table;
-    const isSingle = columns.length === 1;
-    if (isSingle ? columns[0]?.unit === 'in' || !/^\d/.test(line.text) : !line.raw.includes(delimiter))
-      return null;
-    const cells = splitCells(line.raw, delimiter);
-    if (!cells) return doubt('open-quote');
-    if (delimiter === SPACES && cells.length !== columns.length) return null;
-    const filled = cells.filter(Boolean);
-    if (!isSingle && filled.length === 1 && !/^[\d\s./"']+$/.test(filled[0] ?? '')) return null;
-
-    const row = readRow(cells, table, setting);
-    const isList = (delimiter === ',' || delimiter === ';') && COUNTED_CUT.test(line.text);
-    if (isList && (isDoubt(row) || filled.every((cell) => COUNTED_CUT.test(cell)))) {
-      const plain = readLine(line.text, line.source, setting);
-      if (
-        !isDoubt(plain) &&
-        (plain.length > 1 || filled.length !== columns.length || line.text.includes(' # '))
-      )
-        return plain;
-    }
-    this.lastRowNo = line.lineNo;
-    return row;
+    if (this.tables.isAhead && !this.hasCuts) return 'above-table';
+    return this.tables.mayClaim(line) ? 'below-table' : null;
   }
 }

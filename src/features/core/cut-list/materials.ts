@@ -7,8 +7,9 @@ const REMARK = /\b(?:for|under|behind|against)\b/i;
 
 /** The wood that a label or a heading names: a treated 2x4 is not cut from a plain one. */
 export function woodIn(text: string | null): string | null {
-  const match = text === null ? null : WOOD.exec(text.split(REMARK, 1)[0] ?? '');
-  return match && (match[1] ? 'treated' : match[0].toLowerCase());
+  const match = text === null ? null : WOOD.exec(text);
+  if (!match || REMARK.test(match.input.slice(0, match.index))) return null;
+  return match[1] ? 'treated' : match[0].toLowerCase();
 }
 
 /** One spelling for the sizes in a name: `2 X 4  Cedar` is `2x4 Cedar`. */

@@ -1,5 +1,5 @@
 import { formatExact } from '../length/format';
-import { INCH } from '../length/ticks';
+import { FOOT, INCH, type Ticks } from '../length/ticks';
 
 const BOARD_WIDTHS = [2, 3, 4, 6, 8, 10, 12];
 
@@ -20,6 +20,13 @@ const NOMINAL = new Map([
 
 /** Anything wider is a panel. */
 export const WIDEST_BOARD = 12;
+
+/** Lumber is sold in whole feet, from the shortest of these to the longest. */
+const SHORTEST_BOARD_FEET = 6;
+export const LONGEST_BOARD_FEET = 24;
+
+export const isBoardLength = (length: Ticks): boolean =>
+  length % FOOT === 0 && length >= SHORTEST_BOARD_FEET * FOOT;
 
 export const isLumberSize = (thickness: number, width: number): boolean =>
   LUMBER_SIZES.get(thickness)?.includes(width) ?? false;

@@ -15,7 +15,12 @@ function textOf(source: string, first: Term, last: Term): string {
 
 /** Labels as one, with single spaces. */
 export function joinLabels(labels: (string | null | undefined)[]): string | null {
-  return labels.join(' ').replace(/\s+/g, ' ').trim() || null;
+  return (
+    labels
+      .join(' ')
+      .replace(/\s\s+|[^\S ]/g, ' ')
+      .trim() || null
+  );
 }
 
 /** What is left of a cut's text without the `used` terms and the filler words that lead up to them. */
@@ -23,18 +28,18 @@ export function labelOf(source: string, terms: Term[], used: (Term | undefined)[
   const runs: string[] = [];
   let first: Term | null = null;
   let hasContent = false;
-  terms.forEach((term, index) => {
-    if (used.includes(term)) return;
-    first ??= term;
-    hasContent ||= term.kind === 'size' || !(isFiller(term) || term.kind === 'at' || term.kind === 'times');
-    const next = terms[index + 1];
-    if (next && !used.includes(next)) return;
-    if (hasContent || (!next && term.role !== 'pieces' && term.text !== 's')) {
+  for (let index = 0; index <= terms.length; index += 1) {
+    const term = terms[index];
+    if (term && !used.includes(term)) {
       // The `s` of `2x4s legs` belongs to the size.
-      const start = first.text === 's' && first !== term ? terms[terms.indexOf(first) + 1] : first;
-      runs.push(textOf(source, start ?? first, term));
+      if (term.text !== 's') first ??= term;
+      hasContent ||= term.kind === 'size' || !(isFiller(term) || term.kind === 'times');
+    } else if (first) {
+      const last = terms[index - 1] as Term;
+      if (hasContent || (!term && last.role !== 'pieces')) runs.push(textOf(source, first, last));
+      first = null;
+      hasContent = false;
     }
-    [first, hasContent] = [null, false];
-  });
+  }
   return runs.length === 0 ? null : joinLabels(runs);
 }

@@ -9,6 +9,7 @@ import { inches, isBare, type Figure } from './term';
 
 /** More buttons than this would be a form to fill in. */
 const MOST_RIVALS = 2;
+const DOUBLING = /\b(?:per|each|pairs?|both|twice|doubled|right|bottom|back|r)\b/i;
 
 /** The cut that results from taking these figures as its length and its quantity. */
 export function draftOf(
@@ -54,7 +55,12 @@ function pairings(source: string, parts: Parts, length: Figure): Option[] {
   const canCount = (figure: Figure): boolean => isBare(figure) || /^\d+ [a-z]/.test(figure.text);
   const paired = pairs
     .filter(([long, many]) => isUsable(long) && long.kind !== 'spelled' && canCount(many))
-    .filter(([, many]) => !count || rivals.length === 0 || many === count)
+    .filter(
+      ([long, many]) =>
+        !count ||
+        rivals.length === 0 ||
+        (long === length && (many === count || many.kind === 'count' || many.start < length.start)),
+    )
     .map(([long, many]) => {
       const draft = { ...draftOf(source, parts, long, many), qty: parseInt(many.text, 10) || inches(many) };
       return option(many.start < long.start ? 'Quantity first' : 'Quantity later', draft);
@@ -85,6 +91,10 @@ export function optionsFor(cause: Cause, source: string, parts: Parts, length: F
       return ['First size', 'Second size'].map((choice, index) =>
         option(choice, draftOf(source, parts, length, parts.count, parts.sizes[index])),
       );
+    case 'multiplier':
+      return DOUBLING.test(source)
+        ? [option('Cut as written', draft), option('Twice as many', { ...draft, qty: 2 * draft.qty })]
+        : [option('Cut as written', draft)];
     case 'dimensions':
       return widthByLength(source, parts);
     case 'one-or-two':

@@ -3,6 +3,7 @@ import { follows, inches, isBare, isFigure, merged, signed, type Figure, type Te
 
 const MOST_FACTORS = 4;
 const THICKEST_BOARD = 8;
+const WIDEST_MOULDING = 6;
 
 const isInches = ({ value }: Figure): boolean => !value.fault && (value.unit ?? 'in') === 'in';
 const isTight = (left: Term, right: Term): boolean => right.start - left.end === 1;
@@ -34,7 +35,9 @@ function readPair(first: Figure, times: Term, second: Figure, next: Term | undef
   const isBeforeLength = next?.kind === 'at' || next?.kind === 'number';
   const size = isAlike || (isBeforeLength && second.value.unit) ? lumber(first, second) : null;
   if (size) return [size];
-  const strip = next?.kind === 'at' && inches(first) <= inches(second) && section(first, second);
+  const isMoulding = !isBare(first) && !isBare(second) && inches(second) <= WIDEST_MOULDING;
+  const strip =
+    (next?.kind === 'at' || isMoulding) && inches(first) <= inches(second) && section(first, second);
   if (strip) return [strip];
   // `2x 47` is spaced like a quantity and a length, though `2x47` is the reverse.
   const isTally =
@@ -72,22 +75,33 @@ function readProduct(factors: Figure[], times: Term, next: Term | undefined): Te
   return countLast && !countFirst ? [...countLast, after(third, fourth, 'count')] : null;
 }
 
+function factorsAt(tokens: Term[], start: number): Figure[] {
+  const factors: Figure[] = [];
+  for (let index = start; ; index += 2) {
+    const factor = tokens[index];
+    if (!isFigure(factor) || factor.kind !== 'number' || (index > start && factor.gap !== '')) return factors;
+    factors.push(factor);
+    if (tokens[index + 1]?.kind !== 'times' || !follows(tokens[index + 1])) return factors;
+  }
+}
+
 /** Reads each run of numbers joined by `x`. A run that could mean several things is left as it is. */
 export function readProducts(tokens: Term[]): Term[] {
   const terms: Term[] = [];
-  for (let start = 0, end = 1; start < tokens.length; start = end, end += 1) {
+  for (let start = 0; start < tokens.length;) {
     const first = tokens[start] as Term;
-    const factors = first.kind === 'number' && isFigure(first) ? [first] : [];
-    while (factors.length > 0 && follows(tokens[end]) && tokens[end]?.kind === 'times') {
-      const factor = tokens[end + 1];
-      if (!follows(factor) || !isFigure(factor) || factor.kind !== 'number') break;
-      factors.push(factor);
-      end += 2;
+    const factors = tokens[start + 1]?.kind === 'times' ? factorsAt(tokens, start) : null;
+    if (!factors || factors.length < 2) {
+      terms.push(first);
+      start += 1;
+      continue;
     }
-    const product = readProduct(factors, tokens[start + 1] ?? first, tokens[end]);
-    const isRemark = factors.length > 1 && tokens[start - 1]?.text === 'for' && product?.[0]?.kind !== 'size';
+    const end = start + 2 * factors.length - 1;
+    const product = readProduct(factors, tokens[start + 1] as Term, tokens[end]);
+    const isRemark = tokens[start - 1]?.text === 'for' && product?.[0]?.kind !== 'size';
     if (isRemark) terms.push(merged('word', '', first, tokens[end - 1] as Term));
     else for (const term of product ?? tokens.slice(start, end)) terms.push(term);
+    start = end;
   }
   return terms;
 }

@@ -1,9 +1,10 @@
 import { INCH } from '../../length/ticks';
 import { doubt, faultOf, type Doubt, type Reading, type Setting } from '../reading';
-import { causeOfDoubt, goodsOf } from './doubts';
+import { causeOfDoubt } from './doubts';
 import { labelOf } from './label';
 import { draftOf, optionsFor } from './options';
 import type { Parts } from './parts';
+import { goodsOf } from './piece-checks';
 
 /** `2x4 blocks` may also be four 2" blocks. */
 function sizeAlone(source: string, { terms, sizes: [size] }: Parts): Doubt {
@@ -19,7 +20,8 @@ export function readCut(source: string, parts: Parts, setting: Setting): Reading
   const { length, count, sizes } = parts;
   if (!length) {
     const goods = goodsOf(parts.terms);
-    if (goods || count) return doubt(goods ?? 'no-length');
+    const isTotal = parts.lead?.role === 'summary';
+    if (goods || count) return doubt(goods ?? (isTotal ? 'summary' : 'no-length'));
     return sizes.length > 0 ? sizeAlone(source, parts) : doubt('note');
   }
   const cause = causeOfDoubt(parts, length, setting);

@@ -1,16 +1,19 @@
 import { WIDEST_BOARD, widthName } from '../sizes';
 import { readProducts } from './products';
-import { follows, inches, isBare, isFigure, merged, signed, type Term } from './term';
+import { follows, inches, isBare, isFigure, merged, signed, takesNumber, type Term } from './term';
 import { tokenise } from './tokenise';
 
 const isLooseBare = (term: Term | undefined): term is Term => term?.kind === 'number' && isBare(term);
+const isMeasureWord = ({ role }: Term): boolean =>
+  role === 'notLength' || role === 'across' || role === 'spacing';
+const PREFIX_GAP = /^[:=.-]{0,2}$/;
 const CLOSING_BRACKET = /^ *[)\]]/;
 
 /** A sign and the number after it: `@ 30`, `x4`, `qty: 4`, `length 30`. */
 function readPrefix(sign: Term, next: Term | undefined, previous: Term | undefined): Term | null {
-  if (!isFigure(next) || next.kind === 'count' || next.kind === 'spelled') return null;
+  if (sign.value || !isFigure(next) || next.kind === 'count' || next.kind === 'spelled') return null;
   if (sign.kind === 'at' && follows(next)) return signed(next, 'length', next.sign ?? 'at', sign);
-  if (!['', ':', '=', '.', '-', '.:'].includes(next.gap)) return null;
+  if (next.gap !== '' && !PREFIX_GAP.test(next.gap)) return null;
   if (sign.text === 'length' || (sign.text === 'l' && next.gap !== '')) {
     return signed(next, 'length', next.sign ?? 'other', sign);
   }
@@ -22,8 +25,15 @@ function readPrefix(sign: Term, next: Term | undefined, previous: Term | undefin
 
 /** A number and the sign after it: `4 pcs`, `4x`, `30 long`. */
 function readSuffix(number: Term, sign: Term | undefined, next: Term | undefined): Term | null {
-  if (number.kind !== 'number' || !sign || (sign.gap !== '' && sign.gap !== '-')) return null;
-  if (sign.role === 'long' && !follows(next)) return signed(number, 'length', 'other', number, sign);
+  if (!isFigure(number) || !sign || sign.value || (sign.gap !== '' && sign.gap !== '-')) return null;
+  // In `4 long rails` and `30" long point`, the word belongs to what follows.
+  const isLong =
+    sign.role === 'long' && (!follows(next) || (number.value.unit !== null && next.text !== 'point'));
+  if (isLong && (number.kind === 'number' || number.kind === 'length')) {
+    return signed(number, number.value.unit ? number.kind : 'length', number.sign ?? 'other', number, sign);
+  }
+  if (number.kind !== 'number') return null;
+
   const isTimes = sign.kind === 'times' && follows(sign) && !(follows(next) && next.kind === 'number');
   const isPieces = sign.role === 'pieces' || (sign.role === 'quantity' && !isLooseBare(next));
   if (!isBare(number) || !(isTimes || isPieces)) return null;
@@ -35,12 +45,12 @@ function readSuffix(number: Term, sign: Term | undefined, next: Term | undefined
 /** An angle, a width or a spacing is a word of the label: `45 deg`, `2" wide`, `16" on center`.
  * Before `@`, a width is the size of the board. */
 function absorbOtherMeasures(tokens: Term[]): Term[] {
+  if (!tokens.some(isMeasureWord)) return tokens;
   const terms: Term[] = [];
   tokens.forEach((token, index) => {
     const { role, gap } = token;
-    const isMeasure = role === 'notLength' || role === 'across' || role === 'spacing';
     const at = terms.length - (role === 'spacing' && terms[terms.length - 1]?.text === 'on' ? 2 : 1);
-    const number = isMeasure && (gap === '' || gap === '-') ? terms[at] : undefined;
+    const number = isMeasureWord(token) && (gap === '' || gap === '-') ? terms[at] : undefined;
     if (!isFigure(number) || number.kind !== 'number') {
       terms.push(token);
     } else if (token.text === 'wide' && tokens[index + 1]?.kind === 'at' && inches(number) <= WIDEST_BOARD) {
@@ -60,13 +70,22 @@ export function readTerms(text: string): Term[] {
     const token = tokens[index] as Term;
     const next = tokens[index + 1];
     const previous = terms[terms.length - 1];
-    const pair = readPrefix(token, next, previous) ?? readSuffix(token, next, tokens[index + 2]);
-    if (pair) {
-      terms.push(pair);
-      if (pair.end === next?.end) index += 1;
+    const prefixed = readPrefix(token, next, previous);
+    if (prefixed) {
+      // It may have a sign after it too, so it is read again.
+      tokens[index + 1] = prefixed;
+      continue;
+    }
+    const suffixed = readSuffix(token, next, tokens[index + 2]);
+    if (suffixed) {
+      terms.push(suffixed);
+      if (suffixed.end === next?.end) index += 1;
     } else if (isLooseBare(token)) {
-      const isBracketed = /[([]$/.test(token.gap) && CLOSING_BRACKET.test(text.slice(token.end, next?.start));
-      const isNamed = follows(token) && previous?.role === 'place';
+      const isBracketed =
+        token.inBrackets &&
+        /[([]$/.test(token.gap) &&
+        CLOSING_BRACKET.test(text.slice(token.end, next?.start));
+      const isNamed = follows(token) && takesNumber(previous);
       const isBeforeAt =
         next?.kind === 'at' && isFigure(tokens[index + 2]) && !isNamed && !next.gap.includes(',');
       terms.push(isBracketed || isBeforeAt ? signed(token, 'count', 'other') : token);

@@ -1,6 +1,16 @@
 import type { Ticks } from '../../length/ticks';
 import type { Parts } from './parts';
-import { FEW, follows, inches, isBare, isFigure, isPlural, type Figure, type Term } from './term';
+import {
+  FEW,
+  follows,
+  inches,
+  isBare,
+  isFigure,
+  isPlural,
+  takesNumber,
+  type Figure,
+  type Term,
+} from './term';
 
 /** Up to this, a measurement is more often a thickness or a diameter than a length. */
 export const THIN = 2;
@@ -31,9 +41,9 @@ function isNumbering(
   const { terms, count, lead } = parts;
   const [previous, next] = [terms[index - 1], terms[index + 1]];
   const isNamed = previous?.kind === 'word' && ['', '.', '#'].includes(figure.gap);
-  const isName = isNamed && (previous.role === null || previous.role === 'place');
+  const isName = isNamed && (previous.role === null || takesNumber(previous));
   if (count && figure.start < length.start) {
-    return isName && figure.start < count.start && (previous.role === 'place' || !follows(next));
+    return isName && figure.start < count.start && (takesNumber(previous) || !follows(next));
   }
   if (count) {
     const isShare =
@@ -51,7 +61,8 @@ export function spareNumber(parts: Parts, length: Figure, stock: Ticks | null): 
   if (figures.length === (count ? 2 : 1)) return undefined;
   return terms.find((term, index): term is Figure => {
     if (!isFigure(term) || term === length || term === count) return false;
-    if (term.kind === 'count') return true;
+    const lead = terms[index - 1]?.role;
+    if (term.kind === 'count' || lead === 'arithmetic' || (lead === 'and' && !term.inBrackets)) return true;
     if (term.kind === 'spelled') {
       const isRemark = term.start > length.start && !isFigure(terms[index + 1]);
       return !(isRemark && (count !== undefined || term.text === 'one'));

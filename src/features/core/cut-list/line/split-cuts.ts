@@ -1,16 +1,19 @@
 import { pickParts, type Parts } from './parts';
 import { FEW, inches, isBare, isFigure, type Term } from './term';
 
+const INCHES_IN_A_FOOT = 12;
+
+const isBreak = ({ role, gap }: Term): boolean =>
+  role === 'and' || (gap !== '' && (gap.includes(',') || gap.includes(';')));
 const isLength = (term: Term): boolean => term.kind === 'length' || term.kind === 'number';
 
 /** The runs of terms between commas, semicolons and `and`s that are not in brackets. */
 function clausesOf(terms: Term[]): Term[][] {
   const clauses: Term[][] = [];
   terms.forEach((term, index) => {
-    const isBreak = term.role === 'and' || /[,;]/.test(term.gap);
     const isInside = term.inBrackets && !/[,;].?[([]/.test(term.gap);
     const last = clauses[clauses.length - 1];
-    if (last && (!isBreak || isInside || terms[index - 1]?.role === 'and')) last.push(term);
+    if (last && (!isBreak(term) || isInside || terms[index - 1]?.role === 'and')) last.push(term);
     else clauses.push([term]);
   });
   return clauses;
@@ -18,7 +21,7 @@ function clausesOf(terms: Term[]): Term[][] {
 
 /** The parts of each cut on a line. A clause with no length stays with the cut before it. */
 export function splitCuts(terms: Term[]): Parts[] {
-  if (!terms.some((term) => term.gap !== '' || term.role === 'and')) return [pickParts(terms)];
+  if (!terms.some(isBreak)) return [pickParts(terms)];
   const groups: Term[][] = [[]];
   let hasLength = false;
   for (const clause of clausesOf(terms)) {
@@ -41,8 +44,10 @@ export function mayBeOneCut(cuts: Parts[]): boolean {
     const isTight = first.gap === ',' && first.start - (last?.end ?? 0) === 1;
     const isDecimal = isTight && last === previous?.length && isBare(last) && first === length;
     if (isDecimal && !isList) return true;
-    if (count) return false;
-    if (!isBare(length) || length.kind === 'length') return inches(length) < 1;
+    const isAfterLength = previous?.length !== undefined && last === previous.length && first === length;
+    const smallest = isAfterLength && previous.length?.value.unit === 'ft' ? INCHES_IN_A_FOOT : 1;
+    if (inches(length) < smallest && (isAfterLength || !count)) return true;
+    if (count || !isBare(length) || length.kind === 'length') return false;
     const isAfterLabelNumber = isFigure(last) && last !== previous?.length && last !== previous?.count;
     const isPair = cuts.length === 2 && !cuts[1 - index]?.count;
     return inches(length) <= FEW || isAfterLabelNumber || isPair;

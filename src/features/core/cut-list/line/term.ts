@@ -43,10 +43,14 @@ export const isPlural = (term: Term | undefined): boolean =>
 
 /** A size or a word that may stand between a quantity and its length: `4 pieces of 2x4 cut to 30"`. */
 export const isFiller = ({ kind, role }: Term): boolean =>
-  kind === 'size' || role === 'filler' || role === 'pieces' || role === 'long';
+  kind === 'size' || kind === 'at' || role === 'filler' || role === 'pieces' || role === 'long';
+
+/** A word that a number may belong to, as in `Door 2` and `Piece 2`. */
+export const takesNumber = (term: Term | undefined): boolean =>
+  term?.role === 'place' || term?.text === 'board' || term?.text === 'piece';
 
 /** Nothing but spaces lies between this term and the one before. */
-export const follows = (term: Term | undefined): term is Term => term?.gap === '';
+export const follows = (term: Term | undefined): term is Term & { gap: '' } => term?.gap === '';
 
 /** `term`, widened to take in the signs from `first` to `last`, so that they stay out of the label. */
 export function signed(term: Term, kind: TermKind, sign: Sign, first = term, last = term): Term {

@@ -6,6 +6,9 @@ import { scanLength, type ScannedLength } from '../../length/scan-length';
 export const SPACES = '  ';
 export const DELIMITERS = ['\t', '|', ';', ',', SPACES];
 
+/** `1,125` could also be in thousands. */
+const DECIMAL_COMMA = /^(?!1,[012]\d\d\b)(\d+),(?=\d)/;
+
 function splitQuoted(row: string, delimiter: string): string[] | null {
   const { data, errors } = Papa.parse<string[]>(row, { delimiter, newline: '\n' });
   return errors.length === 0 ? (data[0] ?? []) : null;
@@ -14,11 +17,15 @@ function splitQuoted(row: string, delimiter: string): string[] | null {
 /** The trimmed cells of one line, or null if a quoted cell does not close. */
 export function splitCells(raw: string, delimiter: string): string[] | null {
   if (delimiter === SPACES) return raw.trim().split(/\s{2,}/);
-  const row = delimiter === '|' ? raw.trim().replace(/^\||\|$/g, '') : raw.replace(/^\ufeff/, '');
+  const row = delimiter === '|' ? raw.trim().replace(/^\||\|$/g, '') : raw;
   const cells = row.split(delimiter).map((cell) => cell.trim());
   // An inch mark inside a cell is not a quote, and most rows have no other.
-  if (!cells.some((cell) => cell.startsWith('"'))) return cells;
-  const tight = row.split(`${delimiter} "`).join(`${delimiter}"`).trimEnd();
+  if (!row.includes('"') || !cells.some((cell) => cell.startsWith('"'))) return cells;
+  const tight = row
+    .split(delimiter)
+    .map((cell) => (cell.trimStart().startsWith('"') ? cell.trimStart() : cell))
+    .join(delimiter)
+    .trimEnd();
   return splitQuoted(tight, delimiter)?.map((cell) => cell.trim()) ?? null;
 }
 
@@ -31,9 +38,8 @@ export function joinCells(cells: string[], delimiter: string): string {
 
 /** A cell that holds one length and nothing else. A decimal comma is safe here, as no cell holds a list. */
 export function measureIn(cell: string): ScannedLength | null {
-  const text = normalise(cell)
-    .replace(/^[~ ]+/, '')
-    .replace(/^(?!1,[012]\d\d\b)(\d+),(?=\d+\b)/, '$1.');
+  const plain = normalise(cell);
+  const text = /[~,]/.test(plain) ? plain.replace(/^[~ ]+/, '').replace(DECIMAL_COMMA, '$1.') : plain;
   const length = scanLength(text, 0);
   return length?.end === text.length ? length : null;
 }

@@ -2,11 +2,23 @@ import { normalise } from '../../length/normalise';
 import { DELIMITERS, splitCells } from './cells';
 
 export type ColumnRole =
-  'length' | 'size' | 'quantity' | 'thickness' | 'width' | 'material' | 'label' | 'notes' | 'other';
+  | 'length'
+  | 'size'
+  | 'quantity'
+  | 'thickness'
+  | 'width'
+  | 'material'
+  | 'label'
+  | 'notes'
+  | 'unit'
+  | 'enabled'
+  | 'other';
+
+export type ColumnUnit = 'in' | 'ft' | 'metric';
 
 export interface Column {
   role: ColumnRole;
-  unit: 'in' | 'ft' | 'metric';
+  unit: ColumnUnit;
 }
 
 export interface Table {
@@ -17,11 +29,15 @@ export interface Table {
 const LONGEST_NAME = 5;
 const UNIT_NAMES = /^(?:in|inch|inches|ft|feet|foot|[mc]?m|"|')$/;
 const METRIC = /\b(?:[mc]?m|(?:milli|centi)?met(?:er|re)s?)\b/;
-const FEET = /\b(?:ft|feet|foot)\b|'(?! s\b)/;
+const FEET = /\b(?:ft|feet|foot)\b|'(?! ?s\b)/;
+const INCHES = /\binch|"|\bin$/;
 
 /** Tried in order on a column's name, without its unit. */
 const NAMES: [ColumnRole, RegExp][] = [
-  ['other', /\b(?:cost|price|area|volume|weight|edge|bd|bf)\b|\b(?:total|sum|linear|stock) len|length total/],
+  [
+    'other',
+    /\b(?:cost|price|area|volume|weight|edge|bd|bf|per)\b|\b(?:total|sum|linear|stock) len|length total/,
+  ],
   ['size', /\bt\w* x w|\bl\w* x w|\bw\w* x l/],
   ['length', /\b(?:lengths?|len|lgth|lng)\b|^(?:l|lg|long|how long|cut to)$/],
   [
@@ -34,13 +50,25 @@ const NAMES: [ColumnRole, RegExp][] = [
   ['size', /\b(?:sizes?|dimensions?|dims?|measurements?|section)\b|^cuts?$/],
   [
     'label',
-    /\b(?:label|name|parts?|description|desc|item|piece|use|purpose|designation|component|member|location|room)\b/,
+    /\b(?:label|name|parts?|description|desc|item|piece|use|purpose|designation|component|member|location|room|type)\b/,
   ],
+  ['unit', /^(?:units?|uom)$/],
+  ['enabled', /^(?:enabled?|include)$/],
   ['notes', /\b(?:notes?|comments?|remarks?)\b/],
 ];
 
 /** Spares most lines the work of being split. */
 const MAY_BE_HEADER = /len|lgth|lng|long|size|dim|measure|cut|inch|feet|\blg?\b/i;
+
+/** The unit that a header, a cell or a note names. Inches, unless it names only another. */
+export function unitIn(text: string): ColumnUnit {
+  const words = normalise(text)
+    .toLowerCase()
+    .replace(/[^a-z"']+/g, ' ')
+    .trim();
+  if (METRIC.test(words)) return 'metric';
+  return FEET.test(words) && !INCHES.test(words) ? 'ft' : 'in';
+}
 
 function readColumn(cell: string): Column {
   const words =
@@ -48,11 +76,9 @@ function readColumn(cell: string): Column {
       .replace(/([a-z])([A-Z])/g, '$1 $2')
       .toLowerCase()
       .match(/[a-z]+|["'#]/g) ?? [];
-  const spelled = words.join(' ');
-  const hasInches = /\binch|"|\bin$/.test(spelled);
-  const unit = METRIC.test(spelled) ? 'metric' : FEET.test(spelled) && !hasInches ? 'ft' : 'in';
+  const unit = unitIn(words.join(' '));
   const name = words.filter((word) => !UNIT_NAMES.test(word)).join(' ');
-  if (words.length > LONGEST_NAME || /^\W*\d/.test(cell)) return { role: 'other', unit };
+  if (words.length > LONGEST_NAME || /\d/.test(cell) || / to len/.test(name)) return { role: 'other', unit };
   if (name === '' && words.length > 0) return { role: 'length', unit };
   return { role: NAMES.find(([, pattern]) => pattern.test(name))?.[0] ?? 'other', unit };
 }
@@ -70,7 +96,7 @@ function settleLength(columns: Column[]): boolean {
 
 /** The table that this line heads, if it names a length column and holds no values. */
 export function readHeader(raw: string): Table | null {
-  if (!MAY_BE_HEADER.test(raw) || /\d["'″”]|\d *[x×@/] *\d/i.test(raw)) return null;
+  if (/^\d/.test(raw) || !MAY_BE_HEADER.test(raw) || /\d["'″”]|\d *[x×@/] *\d/i.test(raw)) return null;
   for (const delimiter of DELIMITERS) {
     const cells = raw.includes(delimiter) ? splitCells(raw, delimiter) : null;
     if (!cells || cells.length < 2 || cells.some((cell) => /^[\d.]/.test(cell))) continue;

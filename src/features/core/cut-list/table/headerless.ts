@@ -2,8 +2,11 @@ import type { ScannedLength } from '../../length/scan-length';
 import { INCH } from '../../length/ticks';
 import { FEW } from '../line/term';
 import type { SourceLine } from '../source-lines';
-import { measureIn, splitCells } from './cells';
+import { DELIMITERS, measureIn, splitCells } from './cells';
 import type { Column, Table } from './header';
+
+const DELIMITED = /[\t|;,]./;
+const RULE = /^[\s,;|:-]*$/;
 
 const isMarked = (value: ScannedLength): boolean => value.unit !== null || value.form !== 'whole';
 
@@ -31,8 +34,9 @@ export function headerlessTables(lines: SourceLine[]): Map<SourceLine, Table> {
   const blocks: { delimiter: string; lines: SourceLine[]; rows: string[][] }[] = [];
   let isOpen = false;
   for (const line of lines) {
-    if (line.text.startsWith('#') || /^[\s,;|:-]*$/.test(line.text)) continue;
-    const delimiter = ['\t', '|', ';', ','].find((mark) => line.text.slice(0, -1).includes(mark));
+    const isDelimited = DELIMITED.test(line.text);
+    if (line.text[0] === '#' || (isDelimited && RULE.test(line.text))) continue;
+    const delimiter = isDelimited ? DELIMITERS.find((mark) => line.text.includes(mark)) : undefined;
     const row = delimiter === undefined || line.mayBeNumbered ? null : splitCells(line.raw, delimiter);
     const block = blocks[blocks.length - 1];
     if (row && isOpen && block?.delimiter === delimiter && block?.rows[0]?.length === row.length) {

@@ -1,62 +1,26 @@
-import { FOOT } from '../../length/ticks';
 import type { Cause } from '../causes';
 import { joinLabels } from '../line/label';
 import { doubt, faultOf, isDoubt, type Draft, type Option, type Reading, type Setting } from '../reading';
+import { isBoardLength } from '../sizes';
 import { writeCut } from '../write-cut';
 import { joinCells, measureIn } from './cells';
-import type { ColumnRole, Table } from './header';
-import { NO_QTY, quantityIn, readLengths } from './row-measures';
-import { stockOf, type CellsOf } from './row-stock';
+import type { Table } from './header';
+import { rowOf, type Row } from './row';
+import { NO_QTY, readLength } from './row-length';
+import { readQuantities } from './row-quantity';
+import { stockOf, type RowStock } from './row-stock';
 
 /** How a fix writes a length cell. The row is then a cut, whatever its other cells suggest. */
 const CONFIRMED = /\d" x \d+(?: |$)/;
-const SHORTEST_BOARD_SOLD = 6 * FOOT;
-
-interface Quantities {
-  choices: [choice: string, qty: number][];
-  cause: Cause | null;
-}
-
-const ONE_PIECE: [string, number] = ['One piece', 1];
-
-function readQuantities(cellsOf: CellsOf, { columns }: Table, own: number): Quantities {
-  const written = cellsOf('quantity').map(quantityIn);
-  if (written.includes(null)) return { choices: [], cause: 'bad-quantity' };
-  const [first, second] = new Set([...(written as number[]), ...(own === NO_QTY ? [] : [own])]);
-  if (first !== undefined && second === undefined) return { choices: [['As written', first]], cause: null };
-  if (first !== undefined && second !== undefined) {
-    return {
-      choices: [
-        ['First quantity', first],
-        ['Second quantity', second],
-      ],
-      cause: 'which-quantity',
-    };
-  }
-  if (columns.some(({ role }) => role === 'quantity'))
-    return { choices: [ONE_PIECE], cause: 'empty-quantity' };
-
-  // With no column for it, the quantity may be under a name we do not know, or in the label: `Legs (4)`.
-  const others = [...cellsOf('other'), ...cellsOf('label'), ...cellsOf('notes')];
-  const candidates = others.flatMap(
-    (cell) => quantityIn(/\(\d+\)|\b[x×] ?\d+$/i.exec(cell)?.[0] ?? cell) ?? [],
-  );
-  const choices = candidates
-    .slice(0, 2)
-    .map((qty, index): [string, number] => [index === 0 ? 'First number' : 'Second number', qty]);
-  return {
-    choices: [...choices, ONE_PIECE],
-    cause: candidates.some((qty) => qty !== 1) ? 'unnamed-quantity' : null,
-  };
-}
 
 /** Too many cells, or too few with a number out of its place: a stray comma or a merged cell. */
-function isRagged(cells: string[], cellsOf: CellsOf, { columns }: Table): boolean {
-  if (cells.length >= columns.length) return cells.slice(columns.length).some(Boolean);
+function isRagged(cells: string[], row: Row, { columns }: Table): boolean {
+  if (cells.length >= columns.length)
+    return cells.length > columns.length && cells.slice(columns.length).some(Boolean);
   const isMeasureMissing = columns
     .slice(cells.length)
     .some(({ role }) => role === 'width' || role === 'thickness');
-  return isMeasureMissing || cellsOf('label').some(measureIn);
+  return isMeasureMissing || (row.label?.some(measureIn) ?? false);
 }
 
 function rewriteRow(cells: string[], { columns, delimiter }: Table, measured: Draft): string {
@@ -68,47 +32,52 @@ function rewriteRow(cells: string[], { columns, delimiter }: Table, measured: Dr
   return joinCells([...written, ...cells.slice(columns.length)], delimiter);
 }
 
+/** What the length cell gave, with the quantity, material and label of the other cells. */
+function complete({ length, material, detail, label }: Draft, qty: number, row: Row, stock: RowStock): Draft {
+  const names = row.label ?? row.notes;
+  return {
+    length,
+    qty,
+    material: stock.material ?? material,
+    detail: stock.detail ?? detail,
+    label: names ? joinLabels([names.join(' '), label]) : label,
+  };
+}
+
 /** The cut in one row of a table. */
-export function readRow(cells: string[], table: Table, { stock, suspicion }: Setting): Reading {
-  const cellsOf = (role: ColumnRole): string[] =>
-    cells.filter((cell, index) => cell !== '' && table.columns[index]?.role === role);
-  const lengths = readLengths(cells, table.columns);
-  const measures = isDoubt(lengths) ? lengths.options : [{ choice: '', drafts: lengths }];
-  const [likeliest] = measures[0]?.drafts ?? [];
-  const rowStock = stockOf(cellsOf, likeliest?.material ?? null);
-  if (!likeliest) return doubt(rowStock.cause ?? (isDoubt(lengths) ? lengths.cause : 'unread-length'));
+export function readRow(
+  cells: string[],
+  table: Table,
+  setting: Setting,
+  known: Map<string, RowStock>,
+): Reading {
+  const row = rowOf(cells, table);
+  const length = readLength(cells, table.columns, row.unit?.[0]);
+  const lengthCause = isDoubt(length) ? length.cause : null;
+  const likeliest = (isDoubt(length) ? length.options[0]?.drafts : length)?.[0];
+  const stock = stockOf(row, likeliest?.material ?? null, known);
+  if (!likeliest) return doubt(stock.cause ?? lengthCause ?? 'unread-length');
 
-  const quantities = readQuantities(cellsOf, table, likeliest.qty);
-  const names = cellsOf('label').length > 0 ? cellsOf('label') : cellsOf('notes');
-  const complete = (measured: Draft): Draft => ({
-    ...measured,
-    material: rowStock.material ?? measured.material,
-    detail: rowStock.detail ?? measured.detail,
-    label: joinLabels([...names, measured.label]),
-  });
-
-  const isPurchase =
-    suspicion === 'shopping' && likeliest.length >= SHORTEST_BOARD_SOLD && likeliest.length % FOOT === 0;
-  const oddity =
-    rowStock.cause ?? (isRagged(cells, cellsOf, table) ? 'ragged-row' : isPurchase ? 'shopping' : null);
-  const isConfirmed = cellsOf('length').every((cell) => CONFIRMED.test(cell));
-  const cause = (isConfirmed ? null : oddity) ?? (isDoubt(lengths) ? lengths.cause : quantities.cause);
+  const quantities = readQuantities(row, table, likeliest.qty === NO_QTY ? null : likeliest.qty);
+  let oddity: Cause | null = stock.cause ?? (isRagged(cells, row, table) ? 'ragged-row' : null);
+  if (setting.suspicion === 'shopping' && isBoardLength(likeliest.length)) oddity ??= 'shopping';
+  if (oddity && row.length?.every((cell) => CONFIRMED.test(cell))) oddity = null;
+  const cause = oddity ?? lengthCause ?? quantities.cause;
   if (cause === null) {
-    const draft = complete({ ...likeliest, qty: quantities.choices[0]?.[1] ?? 1 });
-    const fault = faultOf(draft, stock);
+    const draft = complete(likeliest, quantities.choices[0]?.qty ?? 1, row, stock);
+    const fault = faultOf(draft, setting.stock);
     return fault ? doubt(fault) : [draft];
   }
 
-  const options = measures.flatMap(({ choice, drafts: [draft = likeliest] }) =>
-    quantities.choices.map(([qtyChoice, qty]): Option => {
-      const measured = { ...draft, qty };
-      const choices = [choice, quantities.cause ? qtyChoice : ''].filter(Boolean).join(', ');
-      return {
-        choice: choices || 'Cut as written',
-        drafts: [complete(measured)],
-        row: rewriteRow(cells, table, measured),
-      };
-    }),
+  // Two lengths with two quantities are two tables side by side, and any one reading would lose a cut.
+  if (lengthCause === 'two-lengths' && quantities.cause === 'which-quantity') return doubt('ragged-row');
+  const lengths = isDoubt(length) ? length.options : [{ choice: '', drafts: length }];
+  const options = lengths.flatMap(({ choice, drafts: [draft = likeliest] }) =>
+    quantities.choices.map(({ choice: qtyChoice, qty }): Option => ({
+      choice: [choice, quantities.cause && qtyChoice].filter(Boolean).join(', ') || 'Cut as written',
+      drafts: [complete(draft, qty, row, stock)],
+      row: rewriteRow(cells, table, { ...draft, qty }),
+    })),
   );
   return doubt(cause, options);
 }
