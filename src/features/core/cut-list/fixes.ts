@@ -1,8 +1,8 @@
 import { formatExact } from '../length/format';
 import type { Ticks } from '../length/ticks';
 import type { Cause } from './causes';
-import { onlySize } from './headings';
-import { MAX_LABEL_LENGTH } from './limits';
+import { onlySize, readSizeHeading } from './headings';
+import { joinLabels } from './line/label';
 import { readTerms } from './line/signs';
 import { woodIn } from './materials';
 import { faultOf, type Doubt, type Draft } from './reading';
@@ -11,10 +11,10 @@ import type { Fix } from './types';
 import { writeCut } from './write-cut';
 
 const MOST_CUTS_IN_TITLE = 4;
-const LONGEST_NAME = MAX_LABEL_LENGTH / 5;
-const MAY_BE_HEADING: Cause[] = ['note', 'numbered-note', 'heading', 'size-alone', 'tiny', 'dimensions'];
+const LONGEST_NAME = 40;
+const MAY_BE_HEADING: Cause[] = ['note', 'numbered-note', 'heading', 'size-alone', 'tiny'];
 
-/** The causes of lines that may not be cuts at all. Skipping any other line drops a cut. */
+/** What the button that skips every such line says, where it can say more than Skip. */
 const SKIP_TITLES: Partial<Record<Cause, string>> = {
   note: 'Skip notes',
   hardware: 'Skip hardware',
@@ -46,16 +46,23 @@ function cutFixes({ cause, options }: Doubt, { prefix }: SourceLine, stock: Tick
 }
 
 /** `2x4:` for a line that names one size, and `[Casing]` for a short line that names none. */
-function headingFix(cause: Cause, { prefix, text, source }: SourceLine): Fix[] {
-  if (!MAY_BE_HEADING.includes(cause)) return [];
+function headingFor(text: string, source: string): string | null {
   const size = /\d/.test(text) ? onlySize(readTerms(text)) : null;
+  if (size !== null) {
+    const heading = `${joinLabels([size, woodIn(text)])}:`;
+    return readSizeHeading(heading)?.material === size ? heading : `[${size}]`;
+  }
   const name = source
-    .replace(/[\s[\]#,;|]+/g, ' ')
+    .replace(/[\s[\]#,;|*]+/g, ' ')
     .trim()
     .replace(/ ?:$/, '');
-  const wood = woodIn(text);
-  const title = size === null ? `[${name}]` : `${size}${wood === null ? '' : ` ${wood}`}:`;
-  if (size === null && (name.length < 2 || name.length > LONGEST_NAME || cause === 'dimensions')) return [];
+  return name.length > LONGEST_NAME || !/[a-z]{2}|[^ -~]/i.test(name) ? null : `[${name}]`;
+}
+
+function headingFixes({ cause, options }: Doubt, { prefix, text, source }: SourceLine): Fix[] {
+  const mayBeHeading = MAY_BE_HEADING.includes(cause) || (cause === 'shopping' && options.length === 0);
+  const title = mayBeHeading ? headingFor(text, source) : null;
+  if (title === null) return [];
   return [{ kind: `${cause}: heading`, title, kindTitle: 'Material heading', replacement: prefix + title }];
 }
 
@@ -64,6 +71,5 @@ export function fixesFor(doubt: Doubt, line: SourceLine, stock: Ticks | null): F
   const { cause } = doubt;
   const kindTitle = SKIP_TITLES[cause] ?? 'Skip';
   const skip = { kind: `${cause}: skip`, title: 'Skip', kindTitle, replacement: `# ${line.raw}` };
-  const [headings, cuts] = [headingFix(cause, line), cutFixes(doubt, line, stock)];
-  return [...headings, ...cuts, skip];
+  return [...headingFixes(doubt, line), ...cutFixes(doubt, line, stock), skip];
 }

@@ -8,6 +8,7 @@ import {
   readSizeHeading,
   type Stock,
 } from './headings';
+import { LABEL_MARK } from './line/label';
 import { readLine } from './line/read-line';
 import { doubt, isDoubt, type Doubt, type Reading, type Setting } from './reading';
 import { isBoardLength } from './sizes';
@@ -20,20 +21,37 @@ export type Outcome = Reading | string;
 
 const GARBLED = /[\ufffd\0]|Â[ ¼-¾°]|â€|Ã[-"]/;
 const ODD_DIGITS = /[²³¹⁰-₉⅐⅑⅟]/;
-const NO_CONTENT = /^[\s,;|:=_*"'+.~-]*$/;
+/** An empty row, a ruled line or a Markdown fence. */
+const NO_CONTENT = /^[\s,;|:=_*"'+.~-]*$|^'''[a-z]*$/;
 
+const DATE = /\b(?:19|20)\d\d\b|\d\/\d\d?\/\d/;
 const TITLE_LIKE: Cause[] = ['note', 'numbered-note', 'summary', 'sentence'];
 
-/** A line that could be a real cut gets a cause of its own, so it is not skipped with the things to buy. */
+/** The lines that a list of things to buy is made of. */
+const PURCHASE_LIKE: Cause[] = [
+  'note',
+  'numbered-note',
+  'no-length',
+  'size-alone',
+  'heading',
+  'summary',
+  'hardware',
+  'sheet',
+  'tiny',
+  'feet-or-inches',
+  'dimensions',
+];
+
+/** A line that could be a real cut keeps a cause of its own, so it is not skipped with the things to buy. */
 function asPurchase({ cause, options }: Doubt): Doubt {
-  const length = options[0]?.drafts[0]?.length;
-  const isGoods = cause === 'hardware' || cause === 'sheet' || cause === 'feet-or-inches';
-  if (isGoods || length === undefined || isBoardLength(length)) return doubt('shopping', options);
+  const length = options[0]?.drafts[0]?.length ?? 0;
+  if (PURCHASE_LIKE.includes(cause) || isBoardLength(length)) return doubt('shopping', options);
   return doubt(cause === 'shopping' ? 'shopping-cut' : cause, options);
 }
 
 /** Reads a list's lines in order, and remembers the headings and the table header above each. */
 export class ListReader {
+  /** The material of a cut that names none. */
   heading: Stock | null = null;
   private isShopping = false;
   private hasCuts = false;
@@ -60,7 +78,7 @@ export class ListReader {
       this.hasCuts = true;
       return reading;
     }
-    const title = this.readTitle(text.replace(/[,;|"\t]+/g, ' ').trim(), reading.cause);
+    const title = this.readTitle(text.replace(/[,;|\t]+|^"/g, ' ').trim(), reading.cause);
     if (title !== null) return title;
     if (reading.cause === 'note' && unitIn(text) !== 'in') return doubt('unit-note');
     return this.isShopping ? asPurchase(reading) : reading;
@@ -87,11 +105,13 @@ export class ListReader {
     }
     const isCuts = isCutTitle(text);
     if (isCuts) this.isShopping = false;
-    const heading = cause === 'size-alone' && !this.isShopping ? readSizeHeading(text) : null;
+    const mayHead = cause === 'size-alone' && (!this.isShopping || text.endsWith(':'));
+    const heading = mayHead ? readSizeHeading(text) : null;
     if (heading) return this.open(heading);
     const isAboveTable = this.tables.isAhead && !this.isShopping && unitIn(text) === 'in';
     const isOpening =
-      !this.hasCuts && (isAboveTable ? TITLE_LIKE.includes(cause) : isCuts && cause === 'note');
+      !this.hasCuts &&
+      (isAboveTable ? TITLE_LIKE.includes(cause) || DATE.test(text) : isCuts && cause === 'note');
     return isOpening || isPlainTitle(text) ? 'Title' : null;
   }
 
@@ -102,7 +122,7 @@ export class ListReader {
     if (row) return row;
     if (ODD_DIGITS.test(text)) return doubt('odd-digits');
     const reading = readLine(text, source, setting);
-    if (!text.endsWith(':') || isDoubt(reading)) return reading;
+    if (!text.endsWith(':') || text.includes(LABEL_MARK) || isDoubt(reading)) return reading;
     return doubt('heading', [{ choice: 'Cut as written', drafts: reading }]);
   }
 

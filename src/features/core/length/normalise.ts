@@ -7,6 +7,7 @@ const LOOKALIKES: [plain: string, typed: string][] = [
   // These have no width, and come along unseen from web pages and chats.
   [' ', '\u200b\u200e\u200f\u202a\u202c\u2060\ufeff'],
   ['×', '✕✖⨯'],
+  ...[...'０１２３４５６７８９'].map((digit, value): [string, string] => [`${value}`, digit]),
 ];
 
 const PLAIN = new Map(

@@ -4,7 +4,7 @@ import { spareNumber } from './spare-numbers';
 import { FEW, follows, inches, isBare, isFigure, isPlural, type Figure, type Term } from './term';
 
 /** A tape has no twelfths or ninetieths: `96 4/12` holds a pitch, and `4/30"` a quantity. */
-const ODD_FRACTION = /\/(?!(?:16|32|64|128|100|1000)\b)(?!10\b)\d\d/;
+export const ODD_FRACTION = /\/(?!(?:16|32|64|128|100|1000)\b)(?!10\b)\d\d/;
 /** Singular, `Shelf 36 x 8` is more likely a length by a width than so many shelves. */
 const NARROWEST_PANEL = 6;
 

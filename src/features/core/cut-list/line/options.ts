@@ -1,4 +1,3 @@
-import { INCH } from '../../length/ticks';
 import type { Cause } from '../causes';
 import { woodIn } from '../materials';
 import type { Draft, Option } from '../reading';
@@ -9,6 +8,7 @@ import { inches, isBare, type Figure } from './term';
 
 /** More buttons than this would be a form to fill in. */
 const MOST_RIVALS = 2;
+/** Words that suggest a left and a right, or a pair. */
 const DOUBLING = /\b(?:per|each|pairs?|both|twice|doubled|right|bottom|back|r)\b/i;
 
 /** The cut that results from taking these figures as its length and its quantity. */
@@ -45,37 +45,48 @@ function widthByLength(source: string, parts: Parts): Option[] {
   return [option('Longer side', draftOf(source, { ...parts, terms }, length, parts.count, size))];
 }
 
+/** A unit in words may be the start of a label, as in `24x2 in closet`. */
+const mayBeCount = (figure: Figure): boolean => isBare(figure) || /^\d+ [a-z]/.test(figure.text);
+
+/** The pairs of figures that could be the length and the quantity. */
+function pairsOf(length: Figure, count: Figure | undefined, rivals: Figure[]): [Figure, Figure][] {
+  if (!count || rivals.length === 0) {
+    return (count ? [count] : rivals).flatMap((other): [Figure, Figure][] => [
+      [length, other],
+      [other, length],
+    ]);
+  }
+  const counts = rivals.filter((rival) => rival.kind === 'count' || rival.start < length.start);
+  return [count, ...counts].map((other) => [length, other]);
+}
+
 /** Each way to take two of the figures as the length and the quantity, the likelier first. */
 function pairings(source: string, parts: Parts, length: Figure): Option[] {
   const { figures, count } = parts;
   const rivals = figures.filter((figure) => figure !== length && figure !== count).slice(0, MOST_RIVALS);
-  const pairs: [Figure, Figure][] = [];
-  for (const other of count ? [count, ...rivals] : rivals) pairs.push([length, other], [other, length]);
-  // A unit in words may be the start of a label: `24x2 in closet`.
-  const canCount = (figure: Figure): boolean => isBare(figure) || /^\d+ [a-z]/.test(figure.text);
-  const paired = pairs
-    .filter(([long, many]) => isUsable(long) && long.kind !== 'spelled' && canCount(many))
-    .filter(
-      ([long, many]) =>
-        !count ||
-        rivals.length === 0 ||
-        (long === length && (many === count || many.kind === 'count' || many.start < length.start)),
+  const paired = pairsOf(length, count, rivals)
+    .filter(([long, many]) => isUsable(long) && long.kind !== 'spelled' && mayBeCount(many))
+    .sort(
+      ([a, aCount], [b, bCount]) => Number(inches(a) < inches(aCount)) - Number(inches(b) < inches(bCount)),
     )
     .map(([long, many]) => {
-      const draft = { ...draftOf(source, parts, long, many), qty: parseInt(many.text, 10) || inches(many) };
+      const draft = draftOf(source, parts, long, many);
+      if (!isBare(many)) draft.qty = parseInt(many.text, 10);
       return option(many.start < long.start ? 'Quantity first' : 'Quantity later', draft);
     });
+  // In `Bed 2: 120`, the first number may be part of the name.
+  const isNamed = !count && isBare(length) && parts.lead?.kind === 'word';
   const otherLengths = rivals
-    .filter((rival) => isUsable(rival) && !isBare(rival) && (count !== undefined || !isBare(length)))
+    .filter(
+      (rival) => isUsable(rival) && (isNamed || (!isBare(rival) && (count !== undefined || !isBare(length)))),
+    )
     .map((rival) =>
       option(
         rival.start < length.start ? 'Earlier length' : 'Later length',
         draftOf(source, parts, rival, count),
       ),
     );
-  const isLikely = ({ drafts: [draft] }: Option): number =>
-    Number(draft !== undefined && draft.length >= draft.qty * INCH);
-  return [...paired.sort((a, b) => isLikely(b) - isLikely(a)), ...otherLengths];
+  return [...paired, ...otherLengths];
 }
 
 /** The readings to offer for a cut in doubt. */
@@ -100,7 +111,11 @@ export function optionsFor(cause: Cause, source: string, parts: Parts, length: F
     case 'one-or-two':
     case 'which-quantity':
     case 'extra-number': {
-      const isTwoNumbers = parts.terms.every((term) => term.kind !== 'word') && cause !== 'extra-number';
+      // With no word before it, the other number cannot be part of a label.
+      const secondStart = parts.figures[1]?.start ?? 0;
+      const hasName = parts.terms.some((term) => term.kind === 'word' && term.start < secondStart);
+      const isTwoNumbers =
+        !hasName && cause !== 'extra-number' && !parts.figures[1]?.inBrackets && secondStart > 0;
       const single = parts.count || isTwoNumbers ? [] : [option('One piece', draft)];
       return [...pairings(source, parts, length), ...single];
     }

@@ -3,6 +3,7 @@ import { INCH } from '../../length/ticks';
 import { woodIn } from '../materials';
 import type { Draft } from '../reading';
 import { lumberName, WIDEST_BOARD } from '../sizes';
+import { ODD_FRACTION } from './number-checks';
 import { isInert } from './vocabulary';
 
 const COUNT_FIRST = /^(\d+)(?: ?(@) ?| - (?:(\d)[x×](\d+) (@) )?)/;
@@ -18,6 +19,7 @@ export function readShortcut(text: string): Draft | null {
   const first = COUNT_FIRST.exec(text);
   const length = scanLength(text, first ? first[0].length : 0);
   if (!length || length.fault || length.ticks <= WIDEST_BOARD * INCH) return null;
+  if (length.form === 'fraction' && ODD_FRACTION.test(text)) return null;
   const needsUnit = first !== null && !first[2] && !first[5];
   if (length.unit !== 'in' && (length.unit !== null || needsUnit)) return null;
 

@@ -42,8 +42,10 @@ function readSuffix(number: Term, sign: Term | undefined, next: Term | undefined
   return signed(number, 'count', 'other', number, isEach ? number : sign);
 }
 
-/** An angle, a width or a spacing is a word of the label: `45 deg`, `2" wide`, `16" on center`.
- * Before `@`, a width is the size of the board. */
+/**
+ * An angle, a width or a spacing is a word of the label: `45 deg`, `2" wide`, `16" on center`.
+ * Before `@`, a width is the size of the board.
+ */
 function absorbOtherMeasures(tokens: Term[]): Term[] {
   if (!tokens.some(isMeasureWord)) return tokens;
   const terms: Term[] = [];
@@ -60,6 +62,24 @@ function absorbOtherMeasures(tokens: Term[]): Term[] {
     }
   });
   return terms;
+}
+
+/** `(4)`. */
+function isBracketed(text: string, number: Term, next: Term | undefined): boolean {
+  return (
+    number.inBrackets && /[([]$/.test(number.gap) && CLOSING_BRACKET.test(text.slice(number.end, next?.start))
+  );
+}
+
+/** `4 @ 30`, but not `Shelf 2 @ 30`. */
+function isBeforeAt(
+  previous: Term | undefined,
+  number: Term,
+  at: Term | undefined,
+  length: Term | undefined,
+): boolean {
+  const isNamed = follows(number) && takesNumber(previous);
+  return at?.kind === 'at' && !at.gap.includes(',') && isFigure(length) && !isNamed;
 }
 
 /** The terms of normalised text, with each number marked as a length or a count where a sign shows it. */
@@ -81,14 +101,8 @@ export function readTerms(text: string): Term[] {
       terms.push(suffixed);
       if (suffixed.end === next?.end) index += 1;
     } else if (isLooseBare(token)) {
-      const isBracketed =
-        token.inBrackets &&
-        /[([]$/.test(token.gap) &&
-        CLOSING_BRACKET.test(text.slice(token.end, next?.start));
-      const isNamed = follows(token) && takesNumber(previous);
-      const isBeforeAt =
-        next?.kind === 'at' && isFigure(tokens[index + 2]) && !isNamed && !next.gap.includes(',');
-      terms.push(isBracketed || isBeforeAt ? signed(token, 'count', 'other') : token);
+      const isCount = isBracketed(text, token, next) || isBeforeAt(previous, token, next, tokens[index + 2]);
+      terms.push(isCount ? signed(token, 'count', 'other') : token);
     } else {
       terms.push(token);
     }

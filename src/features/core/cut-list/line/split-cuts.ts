@@ -36,7 +36,7 @@ export function splitCuts(terms: Term[]): Parts[] {
 /** Whether the numbers on the two sides of a comma could belong to one cut: `24, 3`, `24,5 x2`, `door 1, 2`. */
 export function mayBeOneCut(cuts: Parts[]): boolean {
   const isList = cuts.length > 2 && cuts.every(({ terms }) => terms.length === 1);
-  return cuts.some(({ terms, length, count }, index) => {
+  return cuts.some(({ terms, figures, length, count }, index) => {
     if (!length) return true;
     const previous = cuts[index - 1];
     const last = previous?.terms[previous.terms.length - 1];
@@ -47,7 +47,7 @@ export function mayBeOneCut(cuts: Parts[]): boolean {
     const isAfterLength = previous?.length !== undefined && last === previous.length && first === length;
     const smallest = isAfterLength && previous.length?.value.unit === 'ft' ? INCHES_IN_A_FOOT : 1;
     if (inches(length) < smallest && (isAfterLength || !count)) return true;
-    if (count || !isBare(length) || length.kind === 'length') return false;
+    if (count || figures.length > 1 || !isBare(length) || length.kind === 'length') return false;
     const isAfterLabelNumber = isFigure(last) && last !== previous?.length && last !== previous?.count;
     const isPair = cuts.length === 2 && !cuts[1 - index]?.count;
     return inches(length) <= FEW || isAfterLabelNumber || isPair;

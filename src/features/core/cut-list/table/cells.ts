@@ -15,9 +15,9 @@ function splitQuoted(row: string, delimiter: string): string[] | null {
 }
 
 /** The trimmed cells of one line, or null if a quoted cell does not close. */
-export function splitCells(raw: string, delimiter: string): string[] | null {
-  if (delimiter === SPACES) return raw.trim().split(/\s{2,}/);
-  const row = delimiter === '|' ? raw.trim().replace(/^\||\|$/g, '') : raw;
+export function splitCells(row: string, delimiter: string): string[] | null {
+  if (delimiter === SPACES) return row.trim().split(/\s{2,}/);
+
   const cells = row.split(delimiter).map((cell) => cell.trim());
   // An inch mark inside a cell is not a quote, and most rows have no other.
   if (!row.includes('"') || !cells.some((cell) => cell.startsWith('"'))) return cells;
@@ -33,7 +33,7 @@ export function joinCells(cells: string[], delimiter: string): string {
   const written = cells.map((cell) =>
     cell.startsWith('"') || cell.includes(delimiter) ? Papa.unparse([[cell]], { quotes: true }) : cell,
   );
-  return delimiter === '|' ? `| ${written.join(' | ')} |` : written.join(delimiter);
+  return delimiter === '|' ? written.join(' | ').trim() : written.join(delimiter);
 }
 
 /** A cell that holds one length and nothing else. A decimal comma is safe here, as no cell holds a list. */

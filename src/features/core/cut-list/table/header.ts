@@ -1,6 +1,7 @@
 import { normalise } from '../../length/normalise';
 import { DELIMITERS, splitCells } from './cells';
 
+/** `ignored` is known not to matter. `other` is not known, so it could hold the quantity. */
 export type ColumnRole =
   | 'length'
   | 'size'
@@ -12,6 +13,7 @@ export type ColumnRole =
   | 'notes'
   | 'unit'
   | 'enabled'
+  | 'ignored'
   | 'other';
 
 export type ColumnUnit = 'in' | 'ft' | 'metric';
@@ -87,7 +89,7 @@ function readColumn(cell: string): Column {
 function settleLength(columns: Column[]): boolean {
   const lengths = columns.filter(({ role }) => role === 'length');
   if (lengths.some(({ unit }) => unit !== 'metric')) {
-    for (const column of lengths) if (column.unit === 'metric') column.role = 'other';
+    for (const column of lengths) if (column.unit === 'metric') column.role = 'ignored';
   }
   const fallback = lengths.length === 0 ? columns.filter(({ role }) => role === 'size').pop() : undefined;
   if (fallback) fallback.role = 'length';
@@ -101,7 +103,7 @@ export function readHeader(raw: string): Table | null {
     const cells = raw.includes(delimiter) ? splitCells(raw, delimiter) : null;
     if (!cells || cells.length < 2 || cells.some((cell) => /^[\d.]/.test(cell))) continue;
     const columns = cells.map(readColumn);
-    const known = columns.filter(({ role }) => role !== 'other');
+    const known = columns.filter(({ role }) => role !== 'other' && role !== 'ignored');
     const isPlainLength = cells.some((cell) => /^length\b/i.test(cell));
     if ((known.length > 1 || isPlainLength) && settleLength(columns)) return { delimiter, columns };
   }

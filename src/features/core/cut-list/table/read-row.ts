@@ -24,9 +24,9 @@ function isRagged(cells: string[], row: Row, { columns }: Table): boolean {
 }
 
 function rewriteRow(cells: string[], { columns, delimiter }: Table, measured: Draft): string {
-  const length = writeCut(measured);
+  const lengthIndex = columns.findIndex(({ role }) => role === 'length');
   const written = columns.map(({ role }, index) => {
-    if (role === 'length') return length;
+    if (role === 'length') return index === lengthIndex ? writeCut(measured) : '';
     return role === 'quantity' ? `${measured.qty}` : (cells[index] ?? '');
   });
   return joinCells([...written, ...cells.slice(columns.length)], delimiter);

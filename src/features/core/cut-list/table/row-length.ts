@@ -1,5 +1,6 @@
 import { normalise } from '../../length/normalise';
 import { FOOT } from '../../length/ticks';
+import type { Cause } from '../causes';
 import { joinLabels, LABEL_MARK } from '../line/label';
 import { pickParts } from '../line/parts';
 import { readCut } from '../line/read-cut';
@@ -12,11 +13,22 @@ import { unitIn, type Column, type ColumnUnit } from './header';
 /** A draft's quantity when its cell gives none. */
 export const NO_QTY = -1;
 
+/** In a cell, these doubts have no reading worth offering. */
+const UNREADABLE: Cause[] = [
+  'which-quantity',
+  'one-or-two',
+  'numbered-note',
+  'count-or-length',
+  'sentence',
+  'negative',
+];
+
 /** A cell that holds more than a length: `2x4 x 30"`, `30" (long point)`, `24" x 3`. */
 function readRichCell(cell: string, unit: ColumnUnit): Reading {
   const [measure = '', ...labels] = cell.split(LABEL_MARK);
   const parts = pickParts(readTerms(normalise(measure)));
-  if (!parts.length) return doubt('unread-length');
+  if (parts.lead?.role === 'summary') return doubt('summary');
+  if (!parts.length) return doubt(unitIn(cell) === 'in' ? 'unread-length' : 'unit-note');
   if (unit !== 'in' && parts.length.value.unit === null)
     return doubt(unit === 'ft' ? 'unread-length' : 'metric');
   const reading = readCut(cell, parts, { stock: null, mayBeNumbered: false, suspicion: null });
@@ -26,7 +38,7 @@ function readRichCell(cell: string, unit: ColumnUnit): Reading {
     label: joinLabels([draft.label, labels.join(LABEL_MARK)]),
   });
   if (!isDoubt(reading)) return reading.map(keepQty);
-  if (reading.cause === 'which-quantity' || reading.cause === 'one-or-two') return doubt('unread-length');
+  if (UNREADABLE.includes(reading.cause)) return doubt('unread-length');
   return doubt(
     reading.cause,
     reading.options.map(({ choice, drafts }) => ({ choice, drafts: drafts.map(keepQty) })),

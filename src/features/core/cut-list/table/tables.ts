@@ -11,6 +11,9 @@ import type { RowStock } from './row-stock';
 /** A column may be named `#`. */
 const COMMENT = /^#(?![,;|\t]| of )/;
 const COUNTED_CUT = /^[^,;|\t]*\d"? ?(?:[x×@]| - ) ?\d/i;
+const OPEN_QUOTE = /^"[^"]*$/;
+/** Under `Length (ft)`, a line of numbers with no inch mark, and not a heading. */
+const LONE_ROW = /^\d[^":]*$/;
 const MEASURE = /^[\d\s./"']+$/;
 
 /** The tables of a list, and which of them is open as its lines are read in order. */
@@ -60,8 +63,9 @@ export class Tables {
     if (!table) return null;
     const { delimiter, columns } = table;
     const { raw, text, source } = line;
+    if (OPEN_QUOTE.test(raw)) return doubt('open-quote');
     const isSingle = columns.length === 1;
-    if (isSingle ? columns[0]?.unit === 'in' || !/^\d/.test(text) : !raw.includes(delimiter)) return null;
+    if (isSingle ? columns[0]?.unit === 'in' || !LONE_ROW.test(text) : !raw.includes(delimiter)) return null;
     const cells = splitCells(raw, delimiter);
     if (!cells) return doubt('open-quote');
     const filled = cells.filter(Boolean);
@@ -70,7 +74,10 @@ export class Tables {
 
     const row = readRow(cells, table, setting, this.stocks);
     const mayBeList = (delimiter === ',' || delimiter === ';') && COUNTED_CUT.test(text);
-    if (mayBeList && (isDoubt(row) || filled.every((cell) => COUNTED_CUT.test(cell)))) {
+    if (
+      mayBeList &&
+      (isDoubt(row) || (raw.includes(`${delimiter} `) && filled.every((cell) => COUNTED_CUT.test(cell))))
+    ) {
       const plain = readLine(text, source, setting);
       const isUnlikeRow = filled.length !== columns.length || text.includes(LABEL_MARK);
       if (!isDoubt(plain) && (plain.length > 1 || isUnlikeRow)) return plain;
