@@ -6,7 +6,7 @@ import { SPACE } from './theme';
 
 export interface FormListHandle {
   /** Scrolls a view into sight: as little as it takes, or all the way to the top. */
-  reveal(view: View | null, to?: 'top'): void;
+  reveal(view: Pick<View, 'measureInWindow'> | null, to?: 'top'): void;
 }
 
 export interface FormListProps<Item> extends Partial<Omit<FlatListProps<Item>, 'children'>> {

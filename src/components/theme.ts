@@ -38,9 +38,8 @@ export const COLORS: Record<Scheme, Colors> = {
 };
 
 export const TYPE = {
-  // Left to its contextual forms, Inter draws the lumber size 2x4 as 2×4.
-  regular: { fontFamily: 'Inter_400Regular', fontVariant: ['no-contextual'] },
-  strong: { fontFamily: 'Inter_600SemiBold', fontVariant: ['no-contextual'] },
+  regular: { fontFamily: 'IBMPlexSans_400Regular' },
+  strong: { fontFamily: 'IBMPlexSans_600SemiBold' },
   // Spaced out, or 17 1/2 reads as 171/2.
   slab: { fontFamily: 'RobotoSlab_700Bold', fontVariant: ['tabular-nums'], letterSpacing: 0.6 },
 } satisfies Record<string, TextStyle>;

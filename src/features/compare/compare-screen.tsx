@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
+import { Deferred } from '@/components/deferred';
 import { Warning } from '@/components/message';
 import { Footer, page, Screen } from '@/components/screen';
 import { MAX_RUNS, type Run } from '@/features/core/model';
@@ -19,7 +20,7 @@ export function CompareScreen(): ReactElement {
   if (!job) return <NotFoundScreen what="job" />;
   return (
     <Screen title="Compare" onBack={go.back}>
-      {runs && <RunTable runs={runs} />}
+      <Deferred>{runs && <RunTable runs={runs} />}</Deferred>
     </Screen>
   );
 }

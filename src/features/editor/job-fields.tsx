@@ -4,28 +4,25 @@ import { Field } from '@/components/field';
 import { Rule, Ticket } from '@/components/layout';
 import { jobNameError } from '@/features/core/job';
 import type { LengthFieldName } from '@/features/core/length/fields';
-import type { Job } from '@/features/core/model';
 import { LengthField } from '@/features/length-entry/length-field';
-import { useActions, useDisplayMode } from '@/features/state/hooks';
+import { useActions, useDisplayMode, useJobText } from '@/features/state/hooks';
 
-interface Props extends Pick<Job, 'id' | 'name' | 'stock' | 'kerf' | 'boardsOnHand'> {
+interface Props {
+  jobId: string;
   boardsOnHandError: string | null;
 }
 
 /** Everything about a job but its list. */
-export const JobFields = memo(function JobFields({
-  id,
-  name,
-  stock,
-  kerf,
-  boardsOnHand,
-  boardsOnHandError,
-}: Props): ReactElement {
+export const JobFields = memo(function JobFields({ jobId, boardsOnHandError }: Props): ReactElement {
   const { editJob } = useActions();
   const mode = useDisplayMode();
+  const name = useJobText(jobId, 'name');
+  const stock = useJobText(jobId, 'stock');
+  const kerf = useJobText(jobId, 'kerf');
+  const boardsOnHand = useJobText(jobId, 'boardsOnHand');
   const setLength = useCallback(
-    (field: LengthFieldName, text: string) => editJob(id, { [field]: text }),
-    [editJob, id],
+    (field: LengthFieldName, text: string) => editJob(jobId, { [field]: text }),
+    [editJob, jobId],
   );
   return (
     <Ticket>
@@ -35,7 +32,7 @@ export const JobFields = memo(function JobFields({
         error={jobNameError(name)}
         autoCapitalize="sentences"
         returnKeyType="done"
-        onChangeText={(text) => editJob(id, { name: text })}
+        onChangeText={(text) => editJob(jobId, { name: text })}
       />
       <Rule />
       <LengthField name="stock" text={stock} mode={mode} onChange={setLength} />
@@ -50,7 +47,7 @@ export const JobFields = memo(function JobFields({
         error={boardsOnHandError}
         inputMode="numeric"
         returnKeyType="done"
-        onChangeText={(text) => editJob(id, { boardsOnHand: text })}
+        onChangeText={(text) => editJob(jobId, { boardsOnHand: text })}
       />
     </Ticket>
   );

@@ -25,7 +25,9 @@ export function RunButton({ jobId, blocked, onBlockedTap }: Props): ReactElement
     Keyboard.dismiss();
     try {
       await afterPaint();
+      // The last keystroke may have made an error that the button does not show yet.
       if (await runJob(jobId)) go.toResults(jobId);
+      else warn();
     } finally {
       setRunning(false);
     }

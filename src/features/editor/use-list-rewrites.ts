@@ -1,7 +1,10 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { applyFix, applyFixToAll } from '@/features/core/cut-list/apply-fixes';
 import type { CutList, ErrorLine } from '@/features/core/cut-list/types';
+import { readJob } from '@/features/core/run/read-job';
+import { selectJob } from '@/features/state/app-store';
+import { useActions, useAppState } from '@/features/state/hooks';
 
 export type FixLine = (lineNo: number, kind: string, scope: 'line' | 'all') => void;
 
@@ -9,53 +12,46 @@ interface ListRewrites {
   /** Changes the text on the user's behalf, in a way they can undo. */
   rewrite(change: (text: string) => string): void;
   fixLine: FixLine;
-  errorLineAt(lineNo: number): ErrorLine | undefined;
   undo: (() => void) | null;
 }
 
-/** The functions keep their identity, so that a keystroke does not redraw the rows that hold them. */
-export function useListRewrites(text: string, list: CutList, setText: (text: string) => void): ListRewrites {
+export const errorLineAt = ({ lines }: CutList, lineNo: number): ErrorLine | undefined =>
+  lines.find((line): line is ErrorLine => line.type === 'error' && line.lineNo === lineNo);
+
+/** Each rewrite starts from the job as it now stands, since the parse panel may be a keystroke behind. */
+export function useListRewrites(jobId: string): ListRewrites {
+  const { findJob, editJob } = useActions();
   const [history, setHistory] = useState<{ before: string; after: string }[]>([]);
-  const latest = useRef({ text, list });
-  useLayoutEffect(() => {
-    latest.current = { text, list };
-  });
 
   const rewrite = useCallback(
     (change: (text: string) => string) => {
-      const before = latest.current.text;
+      const before = findJob(jobId)?.list ?? '';
       const after = change(before);
       setHistory((steps) => [...steps, { before, after }]);
-      setText(after);
+      editJob(jobId, { list: after });
     },
-    [setText],
-  );
-
-  const errorLineAt = useCallback(
-    (lineNo: number) =>
-      latest.current.list.lines.find(
-        (line): line is ErrorLine => line.type === 'error' && line.lineNo === lineNo,
-      ),
-    [],
+    [editJob, findJob, jobId],
   );
 
   const fixLine = useCallback<FixLine>(
     (lineNo, kind, scope) => {
-      const line = errorLineAt(lineNo);
+      const job = findJob(jobId);
+      const list = job && readJob(job).list;
+      const line = list && errorLineAt(list, lineNo);
       const fix = line?.fixes.find((offered) => offered.kind === kind);
-      if (!line || !fix) return;
-      rewrite((old) =>
-        scope === 'all' ? applyFixToAll(old, latest.current.list, kind) : applyFix(old, line, fix),
-      );
+      if (!list || !line || !fix) return;
+      rewrite((text) => (scope === 'all' ? applyFixToAll(text, list, kind) : applyFix(text, line, fix)));
     },
-    [errorLineAt, rewrite],
+    [findJob, jobId, rewrite],
   );
 
   // Once the user has typed, undoing would take their typing with it.
   const last = history[history.length - 1];
-  const undo = (): void => {
+  const canUndo = useAppState((state) => selectJob(state, jobId)?.list === last?.after);
+  function undo(): void {
+    if (!last) return;
     setHistory(history.slice(0, -1));
-    setText(last?.before ?? text);
-  };
-  return { rewrite, fixLine, errorLineAt, undo: last?.after === text ? undo : null };
+    editJob(jobId, { list: last.before });
+  }
+  return { rewrite, fixLine, undo: canUndo ? undo : null };
 }

@@ -84,7 +84,7 @@ export const JobRow = memo(function JobRow({
 });
 
 const useStyles = makeStyles((colors) => ({
-  ticket: { marginTop: SPACE.s },
+  ticket: { marginBottom: SPACE.s },
   row: { flexDirection: 'row', backgroundColor: colors.paper },
   name: { flex: 1, padding: SPACE.m },
   result: {

@@ -11,6 +11,7 @@ import {
 import { BackHandler, Platform, useWindowDimensions, type View } from 'react-native';
 
 import { FormList, type FormListHandle, type FormListProps } from '@/components/form-list';
+import { inputToKeepInSight } from '@/components/text-focus';
 
 import { Keypad, type KeypadTarget } from './keypad';
 
@@ -19,10 +20,9 @@ interface ActiveField extends KeypadTarget {
   view(): View | null;
 }
 
-interface KeypadDock {
+interface KeypadDock extends FormListHandle {
   open(field: ActiveField): void;
   close(name: KeypadTarget['name']): void;
-  reveal(view: View | null): void;
 }
 
 export const KeypadContext = createContext<KeypadDock | null>(null);
@@ -34,18 +34,17 @@ const HEIGHT_FOR_BOTH = 700;
 export function LengthForm<Item>({
   ref,
   footer,
-  onLayout,
   ...list
 }: FormListProps<Item> & { footer?: ReactNode }): ReactElement {
   const form = useRef<FormListHandle>(null);
   const [active, setActive] = useState<ActiveField | null>(null);
   const { height, fontScale } = useWindowDimensions();
 
-  const dock = useMemo<KeypadDock & FormListHandle>(
+  const dock = useMemo<KeypadDock>(
     () => ({
       open: setActive,
       close: (name) => setActive((field) => (field?.name === name ? null : field)),
-      reveal: (view, to?: 'top') => form.current?.reveal(view, to),
+      reveal: (view, to) => form.current?.reveal(view, to),
     }),
     [],
   );
@@ -68,10 +67,8 @@ export function LengthForm<Item>({
       <FormList
         {...list}
         ref={form}
-        onLayout={(event) => {
-          if (active) dock.reveal(active.view());
-          onLayout?.(event);
-        }}
+        // The form shrinks as the keypad or the system's keyboard comes up.
+        onLayout={() => (active ? dock.reveal(active.view()) : dock.reveal(inputToKeepInSight(), 'top'))}
       />
       {(!active || height / fontScale >= HEIGHT_FOR_BOTH) && footer}
       {active && <Keypad target={active} />}

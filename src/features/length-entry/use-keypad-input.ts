@@ -1,7 +1,7 @@
 import { use, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import { Keyboard, type TextInput, type TextInputProps, type View } from 'react-native';
+import { Keyboard, Platform, type TextInput, type TextInputProps, type View } from 'react-native';
 
-import { selectText } from '@/components/select-text';
+import { selectText } from '@/components/text-focus';
 import type { LengthFieldName } from '@/features/core/length/fields';
 
 import { pressKey, type Key, type Selection } from './key-press';
@@ -64,14 +64,15 @@ export function useKeypadInput({ name, label, shown, onType, onLeave }: Options)
       ref: input,
       value: shown,
       inputMode: 'none',
-      selectTextOnFocus: true,
+      // Android would select again after the first key, so on the phones `onFocus` does it.
+      selectTextOnFocus: Platform.OS === 'web',
       onChangeText: onType,
       onSelectionChange: (event) => (selection.current = event.nativeEvent.selection),
       // Android would leave the last field's keyboard up, over the keypad.
       onPressIn: () => !focused && Keyboard.isVisible() && Keyboard.dismiss(),
       onFocus() {
         setFocused(true);
-        selection.current = { start: 0, end: shown.length };
+        select('all');
         dock?.open({ name, label, press, done: () => input.current?.blur(), view: () => frame.current });
       },
       onBlur() {

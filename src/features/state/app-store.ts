@@ -31,6 +31,7 @@ export interface AppState {
 export interface Actions {
   start(): Promise<void>;
   notify(text: string | null): void;
+  findJob(jobId: string): Job | undefined;
   createJob(): string;
   editJob(jobId: string, change: Partial<JobInput & Pick<Job, 'name'>>): void;
   deleteJob(jobId: string): void;
@@ -48,6 +49,9 @@ export interface AppStore {
   services: Services;
 }
 
+export const selectJob = ({ jobs }: AppState, jobId: string): Job | undefined =>
+  jobs.find(({ id }) => id === jobId);
+
 const EMPTY = { incomplete: false, jobs: [], settings: DEFAULT_SETTINGS, runs: {} };
 
 /** Each action changes memory at once and queues its write, so a failed write loses nothing. */
@@ -57,7 +61,7 @@ export function createAppStore(services: Services): AppStore {
   const { getState: get, setState: set } = state;
   const queue = createWriteQueue(() => actions.notify('Could not save'));
 
-  const findJob = (jobId: string): Job | undefined => get().jobs.find(({ id }) => id === jobId);
+  const findJob = (jobId: string): Job | undefined => selectJob(get(), jobId);
   const otherJobs = (jobId: string): Job[] => get().jobs.filter(({ id }) => id !== jobId);
   const runsOf = (jobId: string): Run[] => get().runs[jobId]?.value ?? [];
 
@@ -82,6 +86,8 @@ export function createAppStore(services: Services): AppStore {
     },
 
     notify: (text) => set({ toast: text === null ? null : { text } }),
+
+    findJob,
 
     createJob() {
       const job = newJob(newId(), now(), get().jobs, get().settings);

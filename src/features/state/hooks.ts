@@ -2,10 +2,10 @@ import { createContext, use, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { DisplayMode } from '@/features/core/length/format';
-import type { Job, Run } from '@/features/core/model';
+import type { Job, JobInput, Run } from '@/features/core/model';
 import type { Loaded, Services } from '@/features/core/ports';
 
-import type { Actions, AppState, AppStore } from './app-store';
+import { selectJob, type Actions, type AppState, type AppStore } from './app-store';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 
@@ -24,8 +24,11 @@ export function useAppState<Value>(select: (state: AppState) => Value): Value {
 
 export const useDisplayMode = (): DisplayMode => useAppState((state) => state.settings.displayMode);
 
-export const useJob = (jobId: string): Job | undefined =>
-  useAppState((state) => state.jobs.find(({ id }) => id === jobId));
+export const useJob = (jobId: string): Job | undefined => useAppState((state) => selectJob(state, jobId));
+
+/** One field of a job, for a part that should redraw only when that field changes. */
+export const useJobText = (jobId: string, field: 'name' | keyof JobInput): string =>
+  useAppState((state) => selectJob(state, jobId)?.[field] ?? '');
 
 /** A job's runs, newest first: undefined while they load. */
 export function useRuns(jobId: string): Loaded<Run[]> | undefined {

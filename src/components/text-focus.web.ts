@@ -8,3 +8,6 @@ export function selectText(input: TextInput | null, start: number, end: number):
   element?.focus();
   element?.setSelectionRange(start, end);
 }
+
+/** None: a browser scrolls to its focused input by itself. */
+export const inputToKeepInSight = (): null => null;
