@@ -6,7 +6,7 @@ export interface Board {
   readonly room: number;
 }
 
-/** Up to two pieces come off a board, and an offer goes on. A place of -1 is no piece. */
+/** An offer goes on, and the pieces at two places come off. `first` is the later, and -1 is no piece. */
 export interface Swap {
   first: number;
   second: number;

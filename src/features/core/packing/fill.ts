@@ -59,6 +59,7 @@ export function fill(problem: Problem, effort: Effort): Bin[] {
   while (pile.firstLeft(0) < sizes.length) {
     const kinds = fullestBoard(pile, effort);
     const bin = kinds.map((kind) => sizes[kind]!);
+    // Takes the pieces for one board after another until some run short, then puts the last lot back.
     let isShort = false;
     while (!isShort) {
       for (const kind of kinds) if (--left[kind]! < 0) isShort = true;

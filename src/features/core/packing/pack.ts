@@ -10,10 +10,10 @@ import { search } from './search';
 import type { Demand, Packing } from './types';
 
 /** For one call of `pack`: about a quarter of a second on Hermes. */
-const SEARCH_STEPS = 7_000_000;
+const SEARCH_STEPS = 6_800_000;
 const TIDYING_STEPS = 200_000;
 /** What a cut costs outside the search, from reading it to laying it out. A long list searches less. */
-const STEPS_PER_CUT = 1000;
+const STEPS_PER_CUT = 1300;
 
 interface Material {
   demands: readonly Demand[];

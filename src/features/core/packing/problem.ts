@@ -13,7 +13,7 @@ export type Bin = readonly number[];
 export const descending = (a: number, b: number): number => b - a;
 export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
 
-/** The problem of packing these pieces, which may come in any order and repeat a size. */
+/** `sizes` may come in any order and repeat. Each stands for one piece, unless `counts` says how many. */
 export function problemOf(sizes: readonly number[], capacity: number, counts?: readonly number[]): Problem {
   const wanted = new Map<number, number>();
   sizes.forEach((size, place) => {

@@ -17,6 +17,8 @@ const FILL_RETRIES = 40;
 /** The relaxation's cost grows with the cube of the kinds. Past this many it is run on groups of them. */
 const MOST_EXACT_KINDS = 100;
 const GROUPS = 45;
+/** On such a list the relaxation is cheap, and gives fewer patterns than swaps do. */
+const REPETITIVE = { mostKinds: 40, leastRepeats: 5 };
 
 const fewer = (first: Bin[], second: Bin[]): Bin[] => (second.length < first.length ? second : first);
 
@@ -36,9 +38,9 @@ function firstSolution(problem: Problem, budget: Budget): Solution {
 /** A short search, which costs less than the relaxation would and often makes it needless. */
 function bySwapsFirst(problem: Problem, { bins, bound }: Solution, budget: Budget): Solution {
   const kinds = problem.sizes.length;
-  // With many pieces of few lengths the relaxation is cheap, and gives fewer patterns than swaps do.
-  if (kinds <= 40 && sum(problem.counts) >= 5 * kinds) return { bins, bound };
-  const steps = Math.min(0.15 * budget.left, 10 * kinds * kinds * kinds);
+  const repeats = sum(problem.counts) / kinds;
+  if (kinds <= REPETITIVE.mostKinds && repeats >= REPETITIVE.leastRepeats) return { bins, bound };
+  const steps = Math.min(budget.left / 6, 10 * kinds * kinds * kinds);
   return { bins: budget.lend(steps, (loan) => swapSearch(problem, bins, bound, GENTLE, loan)), bound };
 }
 
@@ -47,16 +49,14 @@ function byRelaxation(problem: Problem, solution: Solution, budget: Budget): Sol
   const isExact = problem.sizes.length <= MOST_EXACT_KINDS;
   // Grouping wastes some length, so it is of no use for the last board, and it proves nothing.
   if (!isExact && solution.bins.length === solution.bound + 1) return solution;
-  const relaxed = isExact ? problem : coarsen(problem, GROUPS);
-  const relaxation = budget.lend(budget.left / 2, (loan) =>
-    isExact
-      ? relax(relaxed, solution.bins, solution.bound, loan)
-      : relax(relaxed, firstFit(relaxed), 0, loan),
-  );
-  const bound = isExact ? relaxation.bound : solution.bound;
+  const { mix, bound } = budget.lend(budget.left / 2, (loan) => {
+    if (isExact) return relax(problem, solution.bins, solution.bound, loan);
+    const grouped = coarsen(problem, GROUPS);
+    return { mix: relax(grouped, firstFit(grouped), 0, loan).mix, bound: solution.bound };
+  });
   if (solution.bins.length === bound) return { ...solution, bound };
 
-  const { whole, rest } = roundDown(problem, relaxation.mix);
+  const { whole, rest } = roundDown(problem, mix);
   budget.spend(30 * sum(problem.counts));
   const tail = firstSolution(rest, budget);
   const goal = Math.max(tail.bound, bound - whole.length);

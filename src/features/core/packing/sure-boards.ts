@@ -2,7 +2,7 @@ import { Pile } from './pile';
 import type { Bin, Problem } from './problem';
 
 /**
- * Sets aside boards that some best layout is sure to have, so the search has less to do. A piece
+ * Sets aside boards that some best layout is sure to have, so the search has less to do. A long piece
  * and the longest that fits beside it make one if they fill the board, or if no two fit there.
  */
 export function sureBoards(problem: Problem): { sure: Bin[]; rest: Problem } {
@@ -10,10 +10,10 @@ export function sureBoards(problem: Problem): { sure: Bin[]; rest: Problem } {
   const { sizes, left, capacity } = pile;
   const sure: Bin[] = [];
   let shortest = sizes.length - 1;
-  for (let kind = 0; kind < sizes.length; kind += 1) {
+  for (let kind = 0; kind < sizes.length && 3 * sizes[kind]! > capacity; kind += 1) {
     const size = sizes[kind]!;
     const room = capacity - size;
-    while (left[kind]! > 0 && 3 * size > capacity) {
+    while (left[kind]! > 0) {
       while (left[shortest] === 0) shortest -= 1;
       const isLast = left[kind] === 1;
       let partner = pile.longestFitting(room, 0);
