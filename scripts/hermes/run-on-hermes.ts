@@ -19,7 +19,14 @@ function hermesPath(): string {
 
 /** One script with all that `entry` imports, lowered to the syntax that Hermes 0.12 has. */
 export function bundleForHermes(entry: string): string {
-  const { outputFiles } = buildSync({ entryPoints: [entry], bundle: true, write: false, target: 'es2019' });
+  const { outputFiles } = buildSync({
+    entryPoints: [entry],
+    bundle: true,
+    write: false,
+    target: 'es2019',
+    // One of the benchmark's peers names these, on a path that it does not take.
+    external: ['fs', 'child_process'],
+  });
   const lowered = transformSync(outputFiles[0]?.text ?? '', {
     babelrc: false,
     configFile: false,
