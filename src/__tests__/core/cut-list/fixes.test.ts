@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applyFix, applyFixToAll } from '@/features/core/cut-list/apply-fixes';
 import type { Cut, ErrorLine, Fix } from '@/features/core/cut-list/types';
 import { formatExact } from '@/features/core/length/format';
@@ -40,6 +40,10 @@ describe('one tap', () => {
 
   test('keeps the other lines and their line ends', () => {
     expect(tap('24x3\r\n\r\n3 24\r30x2\n', '24" × 3')).toBe('24x3\r\n\r\n24" x 3\r30x2\n');
+  });
+
+  test('settles only its own line of a list that may be numbered', () => {
+    expect(errorsOf(read(tap('1 - 30"\n2 - 24"\n3 - 18"', '24" × 1')))).toMatchObject([{ lineNo: 3 }]);
   });
 
   test('skipping a numbered line keeps the numbering of the rest', () => {

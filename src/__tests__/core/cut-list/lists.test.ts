@@ -30,7 +30,7 @@ describe('numbering', () => {
   });
 
   test('quantities that count up from 1 may be numbering', () => {
-    expect(errorsOf(read('1 - 30"\n2 - 24"\n3 - 18"'))).toHaveLength(3);
+    expect(errorsOf(read('1 - 30"\n2 - 24"\n3 - 18"'))).toMatchObject([{ lineNo: 2 }, { lineNo: 3 }]);
     expect(outcome('1 - 30"\n2 - 24"\n2 - 18"')).toBe('30x1, 24x2, 18x2');
   });
 });
@@ -39,6 +39,12 @@ test('boards under a shopping list are not cuts, until the cut list starts', () 
   const list = read('Shopping list\n8 - 2x4 @ 8 feet long\nCut list\n2 - 2x4 @ 8 feet long');
   expect(errorsOf(list)).toMatchObject([{ lineNo: 2, message: MESSAGES.shopping }]);
   expect(list.cuts.map(brief)).toEqual(['96x2 2x4']);
+});
+
+test('what stands above the title of the cut list may not be a cut', () => {
+  const list = read(`72" Farmhouse Table\n8 - 2x4x8'\n30" Bench\nCut list:\n4 - 30"`);
+  expect(errorsOf(list).map(({ lineNo }) => lineNo)).toEqual([1, 2, 3]);
+  expect(list.cuts.map(brief)).toEqual(['30x4']);
 });
 
 test('every line that is not blank is shown, by its physical line', () => {

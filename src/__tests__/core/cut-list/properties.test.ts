@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readByGrammar } from '@/features/core/cut-list/line/read-line';
 import { readShortcut } from '@/features/core/cut-list/line/shortcut';
 import { ROLES } from '@/features/core/cut-list/line/vocabulary';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readCutList } from '@/features/core/cut-list/read-cut-list';
 import type { Cut, CutList, ErrorLine } from '@/features/core/cut-list/types';
 import { INCH, toInches } from '@/features/core/length/ticks';

@@ -67,6 +67,7 @@ describe('the last row asks', () => {
     ['Part,Length\nLegs (4),30', 'unnamed-quantity'],
     ['Rough length,Finished length\n31,30', 'two-lengths'],
     ['Part,Qty,Length\nTotal,6,108', 'summary'],
+    ['ID|Qty|Length\n**Total**|6|108', 'summary'],
     ['Qty,Length,Width\n1,36,18', 'sheet'],
     ['Qty,Length,Material\n1,36,Birch plywood', 'sheet'],
     ['Item,Length,Qty\nscrews,2.5,50', 'hardware'],

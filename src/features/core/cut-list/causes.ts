@@ -24,8 +24,8 @@ export const MESSAGES = {
   hardware: 'This looks like hardware or supplies, not a cut.',
   sheet: 'This looks like sheet goods. Only cuts from boards are planned.',
   tiny: 'Is this a length, or a thickness or a count of something else?',
-  shopping: 'This is under a list of things to buy, so it may not be a cut.',
-  'shopping-cut': 'This is under a list of things to buy. Is it a cut?',
+  shopping: 'This seems to be on a list of things to buy, not the cut list.',
+  'shopping-cut': 'This is outside the cut list, or among things to buy. Is it a cut?',
 
   'which-quantity': 'Which number is the quantity?',
   'count-or-length': 'Is this number a length or a quantity?',

@@ -13,7 +13,7 @@ import { readLine } from './line/read-line';
 import { doubt, isDoubt, type Doubt, type Reading, type Setting } from './reading';
 import { isBoardLength } from './sizes';
 import type { SourceLine } from './source-lines';
-import { unitIn } from './table/header';
+import { unitIn } from './table/columns';
 import { Tables } from './table/tables';
 
 /** A line's reading, or the note that says why it adds no cut. */
@@ -56,12 +56,15 @@ export class ListReader {
   private isShopping = false;
   private hasCuts = false;
   private readonly tables: Tables;
+  /** What stands above a `Cut list` title is most often what to buy. */
+  private readonly titleLineNo: number;
 
   constructor(
     lines: SourceLine[],
     private readonly stock: Ticks | null,
   ) {
     this.tables = new Tables(lines);
+    this.titleLineNo = lines.find(({ text }) => isPlainTitle(text) && /list/i.test(text))?.lineNo ?? 0;
   }
 
   read(line: SourceLine): Outcome {
@@ -81,7 +84,7 @@ export class ListReader {
     const title = this.readTitle(text.replace(/[,;|\t]+|^"/g, ' ').trim(), reading.cause);
     if (title !== null) return title;
     if (reading.cause === 'note' && unitIn(text) !== 'in') return doubt('unit-note');
-    return this.isShopping ? asPurchase(reading) : reading;
+    return this.isShopping || reading.cause === 'shopping' ? asPurchase(reading) : reading;
   }
 
   /** A Markdown heading is a comment, but to drop `## 2x4` would put two sizes on one board. */
@@ -127,7 +130,7 @@ export class ListReader {
   }
 
   private suspicionAt(line: SourceLine): Setting['suspicion'] {
-    if (this.isShopping) return 'shopping';
+    if (this.isShopping || line.lineNo < this.titleLineNo) return 'shopping';
     if (this.tables.isAhead && !this.hasCuts) return 'above-table';
     return this.tables.mayClaim(line) ? 'below-table' : null;
   }

@@ -15,8 +15,9 @@ export interface SourceLine {
 const LINE = /([^\r\n]*)(?:\r\n?|\n|$)/g;
 /** A dash needs a space after it to be a bullet: `-24` is a negative length. */
 const BULLETS = /^\s*(?:(?:[-+>]\s|[*•·◦▪‣]|\[[ x]?\])\s*){0,4}/i;
-const LIST_NUMBER = /^(\d{1,3})[.)]\s+/;
+const LIST_NUMBER = /^(\d{1,3})[.)](?:\s+|$)/;
 const FIRST_NUMBER = /^(\d{1,3})(?:[,;]|\s(?!\s*(?:\d+\/|[x×@])))/i;
+const REWRITTEN = /^[\d ./]+" x \d/;
 const COMMENT = /^#\s*/;
 /** This many lines that open with 1, 2, 3 are unlikely to be quantities by chance. */
 const SHORTEST_SUSPECT_RUN = 3;
@@ -27,18 +28,34 @@ function dropPrefix(line: SourceLine, length: number): void {
   line.text = line.text.slice(length);
 }
 
-/** The runs of lines whose numbers count up from 1 with no break. A skipped line keeps its place. */
-function countingRuns(lines: SourceLine[], pattern: RegExp): SourceLine[][] {
-  const runs: { lines: SourceLine[]; isBroken: boolean }[] = [];
+interface Run {
+  lines: SourceLine[];
+  /** The lines after its last number that a fix has rewritten, and so may have had numbers of their own. */
+  rewritten: number;
+  last: number;
+  isBroken: boolean;
+}
+
+/** The runs of lines whose numbers count up from 1 with no break. A skipped or fixed line keeps its place. */
+function countingRuns(lines: SourceLine[], pattern: RegExp): Run[] {
+  const runs: Run[] = [];
   for (const line of lines) {
-    const match = pattern.exec(line.text.startsWith('#') ? line.text.replace(COMMENT, '') : line.text);
-    if (!match) continue;
+    const text = line.text[0] === '#' ? line.text.replace(COMMENT, '') : line.text;
     const run = runs[runs.length - 1];
-    if (match[1] === '1') runs.push({ lines: [line], isBroken: false });
-    else if (run && Number(match[1]) === run.lines.length + 1) run.lines.push(line);
-    else if (run) run.isBroken = true;
+    const number = Number(pattern.exec(text)?.[1]);
+    if (number === 1) {
+      runs.push({ lines: [line], rewritten: 0, last: 1, isBroken: false });
+    } else if (run && number > run.last && number <= run.last + run.rewritten + 1) {
+      run.lines.push(line);
+      run.last = number;
+      run.rewritten = 0;
+    } else if (run && REWRITTEN.test(text)) {
+      run.rewritten += 1;
+    } else if (run && !Number.isNaN(number)) {
+      run.isBroken = true;
+    }
   }
-  return runs.filter((run) => !run.isBroken).map((run) => run.lines);
+  return runs.filter((run) => !run.isBroken);
 }
 
 /** The physical lines that are not blank, parted from their bullets and list numbers. */
@@ -59,11 +76,11 @@ export function sourceLines(list: string): SourceLine[] {
     lines.push(line);
   }
 
-  for (const line of countingRuns(lines, LIST_NUMBER).flat()) {
+  for (const line of countingRuns(lines, LIST_NUMBER).flatMap((run) => run.lines)) {
     dropPrefix(line, LIST_NUMBER.exec(line.text)?.[0].length ?? 0);
   }
   for (const run of countingRuns(lines, FIRST_NUMBER)) {
-    for (const line of run) line.mayBeNumbered = run.length >= SHORTEST_SUSPECT_RUN;
+    for (const line of run.lines) line.mayBeNumbered = run.last + run.rewritten >= SHORTEST_SUSPECT_RUN;
   }
   return lines;
 }

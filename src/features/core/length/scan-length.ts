@@ -29,7 +29,7 @@ const GLYPH = `[${Object.keys(FRACTION_CHARACTERS).join('')}]`;
 const FRACTION = new RegExp(`(?:(\\d+)(?: +|-|(?=${GLYPH})))?(?:(\\d+)/(\\d+)|(${GLYPH}))`, 'y');
 const DECIMAL = /\d+(?:\.\d+)?|\.\d+/y;
 const UNIT =
-  / *(?:("|'')|('(?!s\b)))|(?: *|-)(?:(inch(?:es)?|ins?\.?)|(feet|foot|ft\.?)|(mm|cm|m))(?![a-wyzà-ÿ]|x[a-z])/iy;
+  / *(?:("|'')|('(?!s\b)))|(?: *|-)(?:(inch(?:es)?|ins?\.?)|(feet|foot|ft\.?)|(mm|cm|m))(?![a-wyzà-ÿ]|x(?! *[\d.¼-¾⅐-⅞]))/iy;
 const AFTER_FEET = / *(?:[-,] *)?/y;
 
 const TICKS_PER: Record<Unit, number> = {

@@ -45,8 +45,8 @@ export const spare: Check = (parts, length, { stock }) => {
 /** Signs that point one way while the sizes of the numbers point the other. */
 export const reversed: Check = ({ count, terms, sizes, lead, isPlain }, length, { mayBeNumbered }) => {
   if (!count) return null;
-  if (mayBeNumbered && count === lead && count.kind === 'number' && sizes.length === 0)
-    return 'count-or-length';
+  const mayBeIndex = mayBeNumbered && count === lead && count.kind === 'number' && sizes.length === 0;
+  if (mayBeIndex && inches(count) > 1) return 'count-or-length';
   // In `24x2 in closet` and `24x2 feet`, the unit may be the label.
   const isWordUnit = count.sign === 'times' && count.start < length.start && /[a-z]$/.test(length.text);
   if (isWordUnit && parseFloat(length.text) < inches(count)) return 'which-quantity';
@@ -73,6 +73,8 @@ function isMultiplier({ role, text }: Term, index: number, terms: Term[], count:
   if (text === 'half') return previous?.text === 'a' || previous?.text === 'in';
   if (text === 'into') return previous?.text === 'cut' || previous?.role === 'remark';
   if (count) return role === 'multiplier';
+  // `10 feet of trim` is a total, and `4 3/4" pieces` may be four of them.
+  if (text === 'pieces' || (text === 'of' && previous?.value?.unit === 'ft')) return true;
   return (
     role === 'multiplier' || role === 'and' || (role === 'vague' && !isOfEnds) || /^\d+(?:off|no)/.test(text)
   );

@@ -39,9 +39,9 @@ function readPair(first: Figure, times: Term, second: Figure, next: Term | undef
   const strip =
     (next?.kind === 'at' || isMoulding) && inches(first) <= inches(second) && section(first, second);
   if (strip) return [strip];
-  // `2x 47` is spaced like a quantity and a length, though `2x47` is the reverse.
-  const isTally =
-    isBare(first) && first.end === times.start && times.end < second.start && inches(first) < inches(second);
+  // `2x 47` and `2 * 47` look like a quantity and a length, though `2x47` is the reverse.
+  const isTallySign = times.text === '*' || (first.end === times.start && times.end < second.start);
+  const isTally = isTallySign && isBare(first) && inches(first) < inches(second);
   if (isBare(second))
     return isTally ? null : [signed(first, 'length', 'times'), after(first, second, 'count')];
   if (!isBare(first) || (second.value.unit === null && !isTally)) return null;
@@ -75,6 +75,13 @@ function readProduct(factors: Figure[], times: Term, next: Term | undefined): Te
   return countLast && !countFirst ? [...countLast, after(third, fourth, 'count')] : null;
 }
 
+/** After a quantity, as in `4 - 8x8 posts 96"`, two small bare numbers are a size. */
+function afterCount([first, second, third]: Figure[]): Term | null {
+  return first && second && !third && isBare(first) && isBare(second) && isTight(first, second)
+    ? section(first, second)
+    : null;
+}
+
 function factorsAt(tokens: Term[], start: number): Figure[] {
   const factors: Figure[] = [];
   for (let index = start; ; index += 2) {
@@ -97,7 +104,8 @@ export function readProducts(tokens: Term[]): Term[] {
       continue;
     }
     const end = start + 2 * factors.length - 1;
-    const product = readProduct(factors, tokens[start + 1] as Term, tokens[end]);
+    const timber = start === 1 && isBare(tokens[0]) ? afterCount(factors) : null;
+    const product = timber ? [timber] : readProduct(factors, tokens[start + 1] as Term, tokens[end]);
     const isRemark = tokens[start - 1]?.text === 'for' && product?.[0]?.kind !== 'size';
     if (isRemark) terms.push(merged('word', '', first, tokens[end - 1] as Term));
     else for (const term of product ?? tokens.slice(start, end)) terms.push(term);

@@ -5,7 +5,7 @@ const REPAIRS: [choice: string, slip: RegExp, correction: string][] = [
   ['One length', /\b(\d{1,3}?)([1-7]\/[248]|1[135]\/16|[1-9]\/16)\b/g, '$1 $2'],
   ['Feet and inches', /(\d ?(?:'|ft\.?|feet))[ ,-]+(\d+)(?![\d/.])"?/gi, '$1 $2"'],
   ['Quantity first', /\b(\d+)[ -](\d\/\d"? *[x×])/i, '($1) $2'],
-  ['Separate cuts', /([\d"')])(?: [/+|])? (?=\(\d+\) \d|\d[\d./]{0,6}"? ?(?:[@x×]|- ) ?\d)/gi, '$1; '],
+  ['Separate cuts', /([\d"'])(?: [/+|])? (?=\(\d+\) \d|\d[\d./]{0,6}"? ?(?:[@x×]|- ) ?\d)/gi, '$1; '],
   ['List number', /^\d+[.)] +/, ''],
 ];
 

@@ -6,6 +6,8 @@ import { tokenise } from './tokenise';
 const isLooseBare = (term: Term | undefined): term is Term => term?.kind === 'number' && isBare(term);
 const isMeasureWord = ({ role }: Term): boolean =>
   role === 'notLength' || role === 'across' || role === 'spacing';
+/** In `2x stock`, the 2 is a thickness. */
+const ANY_WIDTH = /^(?:material|stock|lumber|blocking|trim)$/;
 const PREFIX_GAP = /^[:=.-]{0,2}$/;
 const CLOSING_BRACKET = /^ *[)\]]/;
 
@@ -37,6 +39,8 @@ function readSuffix(number: Term, sign: Term | undefined, next: Term | undefined
   const isTimes = sign.kind === 'times' && follows(sign) && !(follows(next) && next.kind === 'number');
   const isPieces = sign.role === 'pieces' || (sign.role === 'quantity' && !isLooseBare(next));
   if (!isBare(number) || !(isTimes || isPieces)) return null;
+  if (isTimes && ANY_WIDTH.test(next?.text ?? ''))
+    return { ...merged('word', '', number, sign), role: 'vague' };
   // `2 each side` is more than 2.
   const isEach = sign.text === 'each' && follows(next) && next.kind === 'word' && !next.role;
   return signed(number, 'count', 'other', number, isEach ? number : sign);

@@ -21,11 +21,18 @@ function leadIn(terms: Term[], index: number): Term | undefined {
   return previous && ['to', 'a', 'an', 'the'].includes(previous.text) ? terms[index - 2] : previous;
 }
 
+/** `30" (76 cm)`, to within the rounding of a conversion. */
+function isRestated(length: Figure, figure: Figure): boolean {
+  const isMetric = figure.value.unit?.endsWith('m');
+  return figure.inBrackets && Math.abs(inches(figure) - inches(length)) <= (isMetric ? 1 / 4 : 0);
+}
+
 /** `for 36" opening`, `32" door`, `(3/4" dado)`. */
 function isDescribed({ terms, count }: Parts, length: Figure, figure: Figure, index: number): boolean {
   const next = terms[index + 1];
   const isNamed = follows(next) && (next.role === 'place' || next.role === 'feature');
   if (figure.start < length.start) return isNamed && count !== undefined && count.start > figure.start;
+  if (isRestated(length, figure)) return true;
   if (inches(length) <= THIN || /[+/]/.test(figure.gap) || figure.kind === 'length') return false;
   return isNamed || leadIn(terms, index)?.role === 'remark' || (figure.inBrackets && inches(figure) <= THIN);
 }

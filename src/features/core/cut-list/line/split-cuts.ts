@@ -49,7 +49,7 @@ export function mayBeOneCut(cuts: Parts[]): boolean {
     if (inches(length) < smallest && (isAfterLength || !count)) return true;
     if (count || figures.length > 1 || !isBare(length) || length.kind === 'length') return false;
     const isAfterLabelNumber = isFigure(last) && last !== previous?.length && last !== previous?.count;
-    const isPair = cuts.length === 2 && !cuts[1 - index]?.count;
+    const isPair = cuts.length === 2 && !cuts[1 - index]?.count && cuts.some((cut) => cut.terms.length === 1);
     return inches(length) <= FEW || isAfterLabelNumber || isPair;
   });
 }

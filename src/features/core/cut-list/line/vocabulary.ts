@@ -16,7 +16,7 @@ const WORDS = {
     'meter meters metre metres mms cms',
   and: 'and &',
   /** Says that the quantity or the length is not quite as written. */
-  multiplier: 'per every pair pairs set sets dozen doz twice doubled yard yards yd yds lf linear lineal',
+  multiplier: 'per every pair pairs set sets dozen doz twice doubled yard yards yd yds lf lin linear lineal',
   /** Suggests more than one piece, on a line that gives no quantity: `both legs`. */
   vague: 'both several couple few many thirty forty fifty sixty hundred',
   /** Makes the number after it a change to the cut: `plus 1 spare`. */

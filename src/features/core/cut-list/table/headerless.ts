@@ -3,9 +3,11 @@ import { INCH } from '../../length/ticks';
 import { FEW } from '../line/term';
 import type { SourceLine } from '../source-lines';
 import { DELIMITERS, measureIn, splitCells } from './cells';
-import type { Column, Table } from './header';
+import type { Column } from './columns';
+import type { Table } from './header';
 
 const DELIMITED = /[\t|;,]./;
+const SIZE = /^[\d/]{1,3} ?[x×] ?\d+$/i;
 const RULE = /^[\s,;|:-]*$/;
 
 const isMarked = (value: ScannedLength): boolean => value.unit !== null || value.form !== 'whole';
@@ -23,10 +25,11 @@ function inferColumns(rows: string[][], delimiter: string): Column[] | null {
   const isLonger = lengths.some(({ unit, ticks }) => unit !== null || ticks > FEW * INCH);
   const isListLike = delimiter === ',' || delimiter === ';';
   if (isListLike ? !isFew || rows.length < 2 : !isFew && !isLonger) return null;
-  return values.map((column) => ({
-    role: column === lengths ? 'length' : column === counts ? 'quantity' : 'label',
-    unit: 'in',
-  }));
+  return values.map((column, index) => {
+    if (column === lengths || column === counts)
+      return { role: column === lengths ? 'length' : 'quantity', unit: 'in' };
+    return { role: rows.every((row) => SIZE.test(row[index] ?? '')) ? 'size' : 'label', unit: 'in' };
+  });
 }
 
 /** The table of each line that is a row in a block with no header. */

@@ -13,6 +13,8 @@ import { stockOf, type RowStock } from './row-stock';
 /** How a fix writes a length cell. The row is then a cut, whatever its other cells suggest. */
 const CONFIRMED = /\d" x \d+(?: |$)/;
 
+const TOTAL = /(?:^|\t)[*_ ]*(?:grand |sub-?)?(?:totals?|sum)\b/i;
+
 /** Too many cells, or too few with a number out of its place: a stray comma or a merged cell. */
 function isRagged(cells: string[], row: Row, { columns }: Table): boolean {
   if (cells.length >= columns.length)
@@ -56,10 +58,11 @@ export function readRow(
   const lengthCause = isDoubt(length) ? length.cause : null;
   const likeliest = (isDoubt(length) ? length.options[0]?.drafts : length)?.[0];
   const stock = stockOf(row, likeliest?.material ?? null, known);
-  if (!likeliest) return doubt(stock.cause ?? lengthCause ?? 'unread-length');
+  const stockCause = TOTAL.test(cells.join('\t')) ? 'summary' : stock.cause;
+  if (!likeliest) return doubt(stockCause ?? lengthCause ?? 'unread-length');
 
   const quantities = readQuantities(row, table, likeliest.qty === NO_QTY ? null : likeliest.qty);
-  let oddity: Cause | null = stock.cause ?? (isRagged(cells, row, table) ? 'ragged-row' : null);
+  let oddity: Cause | null = stockCause ?? (isRagged(cells, row, table) ? 'ragged-row' : null);
   if (setting.suspicion === 'shopping' && isBoardLength(likeliest.length)) oddity ??= 'shopping';
   if (oddity && row.length?.every((cell) => CONFIRMED.test(cell))) oddity = null;
   const cause = oddity ?? lengthCause ?? quantities.cause;

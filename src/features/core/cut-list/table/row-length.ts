@@ -8,7 +8,7 @@ import { readTerms } from '../line/signs';
 
 import { doubt, isDoubt, type Draft, type Reading } from '../reading';
 import { measureIn } from './cells';
-import { unitIn, type Column, type ColumnUnit } from './header';
+import { unitIn, type Column, type ColumnUnit } from './columns';
 
 /** A draft's quantity when its cell gives none. */
 export const NO_QTY = -1;
@@ -27,7 +27,7 @@ const UNREADABLE: Cause[] = [
 function readRichCell(cell: string, unit: ColumnUnit): Reading {
   const [measure = '', ...labels] = cell.split(LABEL_MARK);
   const parts = pickParts(readTerms(normalise(measure)));
-  if (parts.lead?.role === 'summary') return doubt('summary');
+
   if (!parts.length) return doubt(unitIn(cell) === 'in' ? 'unread-length' : 'unit-note');
   if (unit !== 'in' && parts.length.value.unit === null)
     return doubt(unit === 'ft' ? 'unread-length' : 'metric');

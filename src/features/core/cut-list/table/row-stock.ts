@@ -21,7 +21,6 @@ export interface RowStock {
 
 const MOST_MEASURES = 8;
 const NOMINAL_SIZE = /^[\d/]+x\d+$/;
-const TOTAL = /^(?:(?:sub)?totals?|sum)$/;
 const SWITCHED_OFF = /^(?:false|no?|0)$/i;
 
 const termsOf = (text: string): Term[] => (text === '' || isInert(text) ? [] : readTerms(normalise(text)));
@@ -52,8 +51,6 @@ function readStock(row: Row, described: string, ownSize: string | null): RowStoc
   let cause = namedSize ? null : goodsOf(size ? namedTerms : [...namedTerms, ...describedTerms]);
   if ((inchesIn(row.width?.[0]) ?? 0) > WIDEST_BOARD) cause = 'sheet';
   if (row.enabled?.some((cell) => SWITCHED_OFF.test(cell))) cause = 'switched-off';
-  if ([namedTerms[0], ...describedTerms.slice(0, 2)].some((term) => TOTAL.test(term?.text ?? '')))
-    cause = 'summary';
 
   if (size !== null) {
     const measures = namedTerms

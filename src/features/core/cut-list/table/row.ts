@@ -1,4 +1,5 @@
-import type { ColumnRole, Table } from './header';
+import type { ColumnRole } from './columns';
+import type { Table } from './header';
 
 /** The cells of a row that are not empty, by the role of their column. */
 export type Row = Partial<Record<ColumnRole, string[]>>;

@@ -66,7 +66,7 @@ export class Tables {
     if (OPEN_QUOTE.test(raw)) return doubt('open-quote');
     const isSingle = columns.length === 1;
     if (isSingle ? columns[0]?.unit === 'in' || !LONE_ROW.test(text) : !raw.includes(delimiter)) return null;
-    const cells = splitCells(raw, delimiter);
+    const cells = isSingle ? [text] : splitCells(raw, delimiter);
     if (!cells) return doubt('open-quote');
     const filled = cells.filter(Boolean);
     if (delimiter === SPACES && cells.length !== columns.length) return null;
