@@ -27,7 +27,8 @@ export const RunRow = memo(function RunRow({ run, mode, picked, onPick }: Props)
     ['Waste', formatLength(run.waste, mode)],
     ['Kerf loss', formatLength(run.kerfLoss, mode)],
   ];
-  const inputs = [countOf(run.pieceCount, 'piece'), describeStock(run, mode), describeSupply(run)];
+  const inputs = [countOf(run.pieceCount, 'piece'), describeStock(run, mode)];
+  const supply = describeSupply(run);
   return (
     <View style={[styles.row, picked && styles.picked]}>
       <Touchable
@@ -42,7 +43,8 @@ export const RunRow = memo(function RunRow({ run, mode, picked, onPick }: Props)
           <Icon name="next" tone="muted" />
         </View>
         <Text variant="small" tone="muted" style={styles.besidePick}>
-          {inputs.filter((input) => input !== null).join(' · ')}
+          {inputs.join(' · ')}
+          {supply !== null && `\n${supply}`}
         </Text>
         <View style={styles.figures}>
           {figures.map(([name, value], column) => (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { afterPaint } from '@/components/after-paint';
 import { Button } from '@/components/button';
@@ -47,16 +47,15 @@ export function RunButton({ jobId, blocked, onBlockedTap }: Props): ReactElement
       onPress={blocked ? warn : undefined}
       style={styles.place}
     >
-      <View style={blocked && styles.untouchable}>
-        <Button
-          title="Run"
-          kind="primary"
-          disabled={blocked}
-          aria-busy={running}
-          leading={running && <Spinner />}
-          onPress={run}
-        />
-      </View>
+      <Button
+        title="Run"
+        kind="primary"
+        disabled={blocked}
+        aria-busy={running}
+        leading={running && <Spinner />}
+        onPress={run}
+        style={blocked && styles.untouchable}
+      />
     </Pressable>
   );
 }
