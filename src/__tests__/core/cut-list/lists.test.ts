@@ -47,6 +47,36 @@ test('what stands above the title of the cut list may not be a cut', () => {
   expect(list.cuts.map(brief)).toEqual(['30x4']);
 });
 
+test.each([
+  ['72" Farmhouse Table\n4 - 30"', `line 1: ${MESSAGES.heading}`],
+  ['8 ft picnic bench\n4 - 30"', `line 1: ${MESSAGES.heading}`],
+  ['72" table top\n4 - 30"', '72x1, 30x4'],
+  ['72" x 2 bench\n40" bench', '72x2, 40x1'],
+  ['No. 2 24"', `line 1: ${MESSAGES['which-quantity']}`],
+  ['4 - 3 inch eyebolts', `line 1: ${MESSAGES.hardware}`],
+])('a title, a part number or hardware is not taken for a cut: %j', (text, expected) => {
+  expect(outcome(text)).toBe(expected);
+});
+
+test.each([
+  ['Qty\nLength\n4\n29\n2\n45', [3, 4, 5, 6]],
+  ['# Legs\n4\n29"\n# Aprons\n2\n45"', [2, 5]],
+  ['# 4\n29"\n2\n45"', [3]],
+  ['4\n29"\n30\n2\n45"', []],
+  ['6\n24 1/2\n8\n30 1/4', []],
+])('in %j, lines %j may be cells of a table pasted one to a line', (text, lineNos) => {
+  expect(errorsOf(read(text))).toMatchObject(
+    lineNos.map((lineNo) => ({ lineNo, message: MESSAGES.stacked })),
+  );
+});
+
+test.each(['<left>', 'left?', 'check it!', 'grade A+', '{spare} rail'])(
+  'the label %s keeps its punctuation',
+  (label) => {
+    expect(read(`24x3 ${label}`).cuts).toMatchObject([{ qty: 3, label }]);
+  },
+);
+
 test('every line that is not blank is shown, by its physical line', () => {
   const { lines, pieceCount } = read('# hall\r\n\r\n2x4:\r24x3\nabc');
   expect(lines).toMatchObject([

@@ -21,6 +21,11 @@ const SHOPPING_TITLE = new RegExp(
 );
 const SHOPPING = new RegExp(`\\b(?:${SHOPPING_WORD})\\b`, 'i');
 
+const PROJECT =
+  /\b(?:(?:work)?bench|table|desk|book(?:case|shelf)|planter|console|vanity|shed|coop|gate|ladder|rack|sofa|swing|headboard|build|project)\W*$/i;
+
+/** `72" Farmhouse Table` is what is being built, where `72" table top` is a piece of it. */
+export const namesProject = (text: string): boolean => PROJECT.test(text);
 export const isCutTitle = (text: string): boolean => CUT_TITLE.test(text);
 /** `Cut list`, unlike `Casing cut list`, cannot be naming a material. */
 export const isPlainTitle = (text: string): boolean => PLAIN_TITLE.test(text);

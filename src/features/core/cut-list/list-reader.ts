@@ -4,6 +4,7 @@ import {
   isCutTitle,
   isPlainTitle,
   isShoppingTitle,
+  namesProject,
   readNamedHeading,
   readSizeHeading,
   type Stock,
@@ -14,6 +15,7 @@ import { doubt, isDoubt, type Doubt, type Reading, type Setting } from './readin
 import { isBoardLength } from './sizes';
 import type { SourceLine } from './source-lines';
 import { unitIn } from './table/columns';
+import { stackedCells } from './table/stacked';
 import { Tables } from './table/tables';
 
 /** A line's reading, or the note that says why it adds no cut. */
@@ -24,6 +26,7 @@ const ODD_DIGITS = /[²³¹⁰-₉⅐⅑⅟]/;
 /** An empty row, a ruled line or a Markdown fence. */
 const NO_CONTENT = /^[\s,;|:=_*"'+.~-]*$|^'''[a-z]*$/;
 
+const ONE_MEASURE = /^\d+(?:["']|[ -]?(?:in|ft|foot))\D*$/i;
 const DATE = /\b(?:19|20)\d\d\b|\d\/\d\d?\/\d/;
 const TITLE_LIKE: Cause[] = ['note', 'numbered-note', 'summary', 'sentence'];
 
@@ -56,6 +59,7 @@ export class ListReader {
   private isShopping = false;
   private hasCuts = false;
   private readonly tables: Tables;
+  private readonly stacked: Set<SourceLine>;
   /** What stands above a `Cut list` title is most often what to buy. */
   private readonly titleLineNo: number;
 
@@ -64,6 +68,7 @@ export class ListReader {
     private readonly stock: Ticks | null,
   ) {
     this.tables = new Tables(lines);
+    this.stacked = stackedCells(lines);
     this.titleLineNo = lines.find(({ text }) => isPlainTitle(text) && /list/i.test(text))?.lineNo ?? 0;
   }
 
@@ -125,8 +130,14 @@ export class ListReader {
     if (row) return row;
     if (ODD_DIGITS.test(text)) return doubt('odd-digits');
     const reading = readLine(text, source, setting);
-    if (!text.endsWith(':') || text.includes(LABEL_MARK) || isDoubt(reading)) return reading;
-    return doubt('heading', [{ choice: 'Cut as written', drafts: reading }]);
+    if (isDoubt(reading)) return reading;
+    const cause = this.stacked.has(line) ? 'stacked' : this.mayBeHeading(text) && 'heading';
+    return cause ? doubt(cause, [{ choice: 'Cut as written', drafts: reading }]) : reading;
+  }
+
+  private mayBeHeading(text: string): boolean {
+    const isTitle = !this.hasCuts && ONE_MEASURE.test(text) && namesProject(text);
+    return (isTitle || text.endsWith(':')) && !text.includes(LABEL_MARK);
   }
 
   private suspicionAt(line: SourceLine): Setting['suspicion'] {

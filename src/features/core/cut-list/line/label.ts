@@ -3,9 +3,16 @@ import { isFiller, type Term } from './term';
 /** What follows is a label whatever it holds. */
 export const LABEL_MARK = ' # ';
 
+/** Punctuation that belongs to the word it touches, where a dash or a comma only parts it from the cut. */
+const OPENING_MARKS = '<{¿¡';
+const CLOSING_MARKS = '>}?!%+';
+
 /** The text of a run of terms, with any bracket that it opens or closes. */
 function textOf(source: string, first: Term, last: Term): string {
-  const text = source.slice(first.start, last.end);
+  const start = first.start - Number(OPENING_MARKS.includes(source[first.start - 1] ?? ' '));
+  let end = last.end;
+  while (CLOSING_MARKS.includes(source[end] ?? ' ')) end += 1;
+  const text = source.slice(start, end);
   if (first === last) return text;
   const [opens, closes] = [text.indexOf('('), text.indexOf(')')];
   const opening = closes >= 0 && (opens < 0 || closes < opens) ? '(' : '';

@@ -41,9 +41,10 @@ function isRange(count: Figure, length: Figure): boolean {
   return length.gap === '-' && length.start - count.end === 1 && ratio > 1 && ratio <= 1.5;
 }
 
-/** `Shelf 2 30"`, `Cut 2: 30"` and `A-2 30"`, but not `Legs 4 30"` or `A 4 30"`. */
+/** `Shelf 2 30"`, `No. 2 30"`, `Cut 2: 30"` and `A-2 30"`, but not `Legs 4 30"` or `A 4 30"`. */
 function isPartOfName(previous: Term, number: Figure, next: Term): boolean {
   const isLetter = previous.kind === 'word' && previous.text.length === 1;
+  if (number.gap === '.' && takesNumber(previous)) return true;
   if (!follows(number)) return isLetter && number.start - previous.end === 1 && number.gap === '-';
   if (takesNumber(previous) || (previous.text === 'cut' && next.gap !== '')) return true;
   return !isFiller(previous) && !isPlural(previous) && !isLetter && next.kind !== 'size';

@@ -34,6 +34,7 @@ const WORDS = {
   hardware:
     'screw screws nail nails brad brads bolt bolts washer washers nut nuts lag lags staples anchors ' +
     'hinge hinges caster casters wheels brackets hangers ties hooks knob knobs pulls handles slides ' +
+    'eyebolt eyebolts turnbuckle turnbuckles straps flanges connectors rivets glides levelers bumpers led ' +
     'pins hairpin standards latch magnets fasteners biscuits glue paint stain caulk sandpaper rope chain cable ' +
     'saw drill bit bits clamp clamps tape jig sander',
   sheet:
