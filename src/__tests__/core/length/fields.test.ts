@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FIELD_RULES, readLengthField } from '@/features/core/length/fields';
 import { INCH } from '@/features/core/length/ticks';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { INCH } from '@/features/core/length/ticks';
 import { describeChanges } from '@/features/core/run/compare';
