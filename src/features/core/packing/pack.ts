@@ -9,11 +9,11 @@ import { problemOf, sum, type Problem } from './problem';
 import { search } from './search';
 import type { Demand, Packing } from './types';
 
-/** For one call of `pack`: about a quarter of a second on Hermes. */
-const SEARCH_STEPS = 6_800_000;
+/** For one call of `pack`: about a fifth of a second on Hermes, which leaves room for a busy machine. */
+const SEARCH_STEPS = 5_500_000;
 const TIDYING_STEPS = 200_000;
 /** What a cut costs outside the search, from reading it to laying it out. A long list searches less. */
-const STEPS_PER_CUT = 1300;
+const STEPS_PER_CUT = 1000;
 
 interface Material {
   demands: readonly Demand[];
