@@ -45,7 +45,7 @@ export function runOnHermes(bundle: string, input: unknown, timeoutMs?: number):
   try {
     const script = join(folder, 'script.js');
     writeFileSync(script, `var INPUT_JSON = ${JSON.stringify(JSON.stringify(input))};\n${bundle}`);
-    const options = { encoding: 'utf8', maxBuffer: 2 ** 30, timeout: timeoutMs } as const;
+    const options = { encoding: 'utf8', stdio: 'pipe', maxBuffer: 2 ** 30, timeout: timeoutMs } as const;
     return execFileSync(hermesPath(), ['-O', '-w', script], options);
   } finally {
     rmSync(folder, { recursive: true });
