@@ -13,7 +13,7 @@ import type { Demand, Packing } from './types';
 const SEARCH_STEPS = 5_500_000;
 const TIDYING_STEPS = 200_000;
 /** What a cut costs outside the search, from reading it to laying it out. A long list searches less. */
-const STEPS_PER_CUT = 1000;
+const STEPS_PER_CUT = 1400;
 
 interface Material {
   demands: readonly Demand[];
