@@ -32,6 +32,8 @@ describe('one tap', () => {
     ['4 - 30, 2 - 20', '30" × 4, 20" × 2', '30" x 4\n20" x 2'],
     ['2x4: 2 @ 30" and 20"', '30" × 2, 20" × 2', '2x4 @ 30" x 2\n2x4 @ 20" x 2'],
     ['24x3 30x2', '24" × 3, 30" × 2', '24" x 3\n30" x 2'],
+    ['81" 80" 36"', '81" × 1, 80" × 1, 36" × 1', '81" x 1\n80" x 1\n36" x 1'],
+    ['Qty,Length,Part\n,30,"top\nrail"\n2,20,leg', 'Skip', 'Qty,Length,Part\n# ,30,"top rail"\n2,20,leg'],
     ['Part\tQty\tLength\nleg\t\t30', '30" × 1', 'Part\tQty\tLength\nleg\t1\t30" x 1'],
     ['No.,Length,Part\n4,30,"leg, front"', '30" × 4', 'No.,Length,Part\n4,30" x 4,"leg, front"'],
   ])('%j by %s becomes %j', (text, title, fixed) => {

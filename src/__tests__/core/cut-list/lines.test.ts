@@ -75,12 +75,24 @@ describe('a label', () => {
     ['24x3 long rails', '24x3', 'long rails'],
     ['Legs: 4 @ 31"', '31x4', 'Legs'],
     ['Shelf 1 - 30" x2', '30x2', 'Shelf 1'],
+    ['Door 2: 81 1/4', '81.25x1', 'Door 2'],
+    ['36 double miter', '36x1', 'double miter'],
+    ['36 LP/SP', '36x1', 'LP/SP'],
+    ['2-ply 2x10 @ 75"', '75x2 2x10', 'ply'],
     ['4 @ 30" (2 per side)', '30x4', '2 per side'],
     ['2 - 2x4 @ 30" (both ends cut at 10 degrees)', '30x2 2x4', 'both ends cut at 10 degrees'],
     ['24x3 # 30x2, 2x4 screws', '24x3', '30x2, 2x4 screws'],
   ])('in %j leaves %s and is %j', (line, cuts, label) => {
     expect(outcome(line)).toBe(cuts);
     expect(read(line).cuts[0]?.label).toBe(label);
+  });
+
+  test.each([
+    ['Door 1: 81 1/4, 81 1/4, 36 1/2 head', ['Door 1', 'Door 1', 'head']],
+    ['Bath - 2 @ 81, 1 @ 33', ['Bath', 'Bath']],
+    ['2 @ 81 legs, 1 @ 33', ['legs', null]],
+  ])('among the cuts of %j is %j', (line, labels) => {
+    expect(read(line).cuts.map((cut) => cut.label)).toEqual(labels);
   });
 });
 
@@ -96,14 +108,20 @@ describe('a line asks', () => {
     garbled: ['24\ufffd x2', '24Â½ x2', '2\u00004\u0000'],
     'odd-digits': ['24¹/₂ x2'],
     note: ['Casing:', 'abc'],
-    'numbered-note': ['Bedroom 2', 'Sides (make 2):'],
+    'numbered-note': ['Bedroom 2', 'Sides (make 2):', '45 Oak Street', '123 Main St'],
     heading: ['36" door:', `From 2x4x8' stock`, `2x4x8'`],
     'no-length': ['24x', '30 pcs'],
     'size-alone': ['2x4', '2x4 blocks', '2x4 @ 16" on center', '## 2x4'],
     'unit-note': ['Units: mm'],
     sentence: ['Attach the legs 3" from the end'],
     summary: ['Total: 240"', 'Total 14 pieces', 'Kerf 1/8"', 'Length: 48"', 'Width 24"'],
-    hardware: ['16 3/8" washers', '50 - 2 1/2" screws', '3/8 x 4 carriage bolts', '12" miter saw'],
+    hardware: [
+      '16 3/8" washers',
+      '50 - 2 1/2" screws',
+      '3/8 x 4 carriage bolts',
+      '12" miter saw',
+      '1 - 24" towel bar',
+    ],
     sheet: ['48" x 24" plywood', '1 - 3/4" plywood @ 15 x 30', '48x24 plywood'],
     tiny: ['3/4" oak', '1 box'],
     'which-quantity': [
@@ -134,7 +152,7 @@ describe('a line asks', () => {
       ...['24,5', '24,5 x2', '24 - 1/2', '36 and 1/2 x2', '24x2.5', '24x3 1/2', '96 4/12'],
       'Top 2 3/4" x 3-1/2" x 28"',
     ],
-    'feet-or-inches': ['3 2x4x8', '2x4x8 - 3'],
+    'feet-or-inches': ['3 2x4x8', '2x4x8 - 3', 'three 8 footers'],
     dimensions: ['36" x 24" top', '2 - 3 1/2" x 28"', '24 x 3 x 2'],
     'extra-number': [
       '24x3 30x2',
@@ -149,6 +167,12 @@ describe('a line asks', () => {
       '2x blocking 14 1/2',
       '2 @ 30" each side',
       '30" top and bottom',
+      '30" L/R',
+      '30" top/bottom',
+      '30" ea side',
+      '30" 2 ea side',
+      'dbl 2x10 header 39"',
+      'triple 2x10 @ 75"',
       `1 - 2x4 @ 8' cut in half`,
     ],
     'two-sizes': ['2 - 1x2 @ 30" (ripped from 1x4)'],

@@ -18,6 +18,12 @@ describe('one table, however it is saved', () => {
       'in Markdown',
       `\`\`\`\n${clean.replace(/.+/g, (row) => `| ${row.replaceAll(',', ' | ')} |`).replace('\n', '\n|---|--:|\n')}\n\`\`\``,
     ],
+    ['with a line break in a cell', clean.replace('top rail', '"top\nrail"')],
+    [
+      'with tabs, and a line break in a cell',
+      clean.replaceAll(',', '\t').replace('top rail', '"top\r\nrail"'),
+    ],
+    ['with a line break in the header', clean.replace('Length', '"Length\n(in)"')],
     ['lined up with spaces', clean.replaceAll(',', '    ')],
   ])('%s', (_, text) => {
     expect(outcome(text)).toBe('29.5x4 2x4, 48x2 1x6');
@@ -80,4 +86,12 @@ describe('the last row asks', () => {
 
 test('two bare columns do not show which is the quantity', () => {
   expect(outcome('24\t4\n30\t2')).toBe(`line 1: ${MESSAGES['which-quantity']}`);
+});
+
+test('rows after a cell with line breaks keep their line numbers', () => {
+  expect(read('Qty,Length,Part\n2,30,"a\r\n\nb"\n1,20,c').cuts.map((cut) => cut.lineNo)).toEqual([2, 5]);
+});
+
+test('an unclosed quote does not swallow the rows up to an inch mark', () => {
+  expect(outcome('Part,Qty,Length\n"top,2,30\nleg,4,29",1,8')).toBe(`line 2: ${MESSAGES['open-quote']}`);
 });

@@ -45,7 +45,7 @@ export const MESSAGES = {
   'unnamed-quantity': 'No column is headed Qty. Is a number in this row the quantity?',
   'ragged-row': 'The cells of this row do not match the header.',
   'switched-off': 'This row is switched off in its table.',
-  'open-quote': 'A cell holds a line break or an unclosed quote. Put the row on one line.',
+  'open-quote': 'A quoted cell does not close on this line. Put the row on one line.',
   stacked: 'This may be a quantity, from a table pasted one cell to a line. Put each row on one line.',
   'beside-table': 'This is next to a table but is not a row of it. Is it a cut?',
 };

@@ -1,4 +1,5 @@
 import { normalise } from '../length/normalise';
+import { unwrapCells } from './table/wrapped-cells';
 
 export interface SourceLine {
   lineNo: number;
@@ -13,6 +14,7 @@ export interface SourceLine {
 }
 
 const LINE = /([^\r\n]*)(?:\r\n?|\n|$)/g;
+const LINE_BREAK = /\r\n?|\n/;
 /** A dash needs a space after it to be a bullet: `-24` is a negative length. */
 const BULLETS = /^\s*(?:(?:[-+>]\s|[*•·◦▪‣]|\[[ x]?\])\s*){0,4}/i;
 const LIST_NUMBER = /^(\d{1,3})[.)](?:\s+|$)/;
@@ -58,16 +60,20 @@ function countingRuns(lines: SourceLine[], pattern: RegExp): Run[] {
   return runs.filter((run) => !run.isBroken);
 }
 
-/** The physical lines that are not blank, parted from their bullets and list numbers. */
-export function sourceLines(list: string): SourceLine[] {
+/** The lines that are not blank, parted from their bullets and list numbers. */
+export function sourceLines(wrapped: string): SourceLine[] {
+  const list = unwrapCells(wrapped);
   // Bold marks from a web page or a chat are blanked, which keeps every position.
   const typed = list.replace(/\*\*/g, '  ');
   const plain = normalise(typed);
   const lines: SourceLine[] = [];
   LINE.lastIndex = 0;
-  for (let lineNo = 1; LINE.lastIndex < list.length; lineNo += 1) {
-    const start = LINE.lastIndex;
+  for (let nextLineNo = 1; LINE.lastIndex < list.length;) {
+    const [lineNo, start] = [nextLineNo, LINE.lastIndex];
     const raw = LINE.exec(list)?.[1] ?? '';
+    nextLineNo += wrapped.startsWith(raw, start)
+      ? 1
+      : wrapped.slice(start, start + raw.length).split(LINE_BREAK).length;
     const text = plain.slice(start, start + raw.length).trimEnd();
     if (text === '') continue;
     const source = typed.slice(start, start + text.length);

@@ -7,6 +7,8 @@ import { FEW, follows, inches, isBare, isFigure, isPlural, type Figure, type Ter
 export const ODD_FRACTION = /\/(?!(?:16|32|64|128|100|1000)\b)(?!10\b)\d\d/;
 /** Singular, `Shelf 36 x 8` is more likely a length by a width than so many shelves. */
 const NARROWEST_PANEL = 6;
+/** The second word of `L/R` and `top/bottom`. */
+const OTHER_SIDE = /^(?:r|right|bottom|back|rear)$/;
 
 export const badNumber: Check = ({ terms, roles, isPlain }, length) => {
   const { unit, fault, form } = length.value;
@@ -27,10 +29,13 @@ export const unreadProduct: Check = ({ terms, count }) => {
   return isBare(terms[index + 1]) ? 'which-quantity' : 'one-or-two';
 };
 
-export const feetOrInches: Check = (_, length) => {
+/** `2x4x8`, `three 8 footers`. */
+export const feetOrInches: Check = ({ terms }, length) => {
   const { unit, form } = length.value;
   const couldBeFeet = unit === null && form !== 'fraction' && inches(length) <= LONGEST_BOARD_FEET;
-  return length.sign === 'size' && couldBeFeet ? 'feet-or-inches' : null;
+  if (!couldBeFeet) return null;
+  const isFooter = terms[terms.indexOf(length) + 1]?.text.startsWith('footer');
+  return length.sign === 'size' || isFooter ? 'feet-or-inches' : null;
 };
 
 export const spare: Check = (parts, length, { stock }) => {
@@ -64,15 +69,21 @@ export const hiddenCount: Check = ({ count, sizes: [size] }) =>
   !count && size && /^\d+ \d+\//.test(size.text) ? 'one-or-two' : null;
 
 /** `3 per door`, `2 each side`, `cut in half`, but not `4 @ 30" (2 per side)` or `each end`. */
-function isMultiplier({ role, text }: Term, index: number, terms: Term[], count: Term | undefined): boolean {
+function isMultiplier(
+  { role, text, gap }: Term,
+  index: number,
+  terms: Term[],
+  count: Term | undefined,
+): boolean {
   const [previous, next] = [terms[index - 1], terms[index + 1]];
-  const isOfEnds = /^(?:end|edge|face)/.test(next?.text ?? '');
+  const isOfEnds = /^(?:end|edge|face|miter|bevel)/.test(next?.text ?? '');
   if (text === 'per')
     return !(count && previous !== count && isBare(previous) && previous?.kind !== 'length');
-  if (text === 'each') return follows(next) && next.kind === 'word' && !isOfEnds;
+  if (text === 'each' || text === 'ea') return follows(next) && next.kind === 'word' && !isOfEnds;
   if (text === 'half') return previous?.text === 'a' || previous?.text === 'in';
   if (text === 'into') return previous?.text === 'cut' || previous?.role === 'remark';
   if (count) return role === 'multiplier';
+  if ((gap === '/' || gap === '+') && OTHER_SIDE.test(text)) return true;
   // `10 feet of trim` is a total, and `4 3/4" pieces` may be four of them.
   if (text === 'pieces' || (text === 'of' && previous?.value?.unit === 'ft')) return true;
   return (

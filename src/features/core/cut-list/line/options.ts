@@ -9,7 +9,7 @@ import { inches, isBare, type Figure } from './term';
 /** More buttons than this would be a form to fill in. */
 const MOST_RIVALS = 2;
 /** Words that suggest a left and a right, or a pair. */
-const DOUBLING = /\b(?:per|each|pairs?|both|twice|doubled|right|bottom|back|r)\b/i;
+const DOUBLING = /\b(?:per|each|ea|pairs?|both|twice|doubled?|dbl|right|bottom|back|rear|r)\b/i;
 
 /** The cut that results from taking these figures as its length and its quantity. */
 export function draftOf(
@@ -76,10 +76,11 @@ function pairings(source: string, parts: Parts, length: Figure): Option[] {
     });
   // In `Bed 2: 120`, the first number may be part of the name.
   const isNamed = !count && isBare(length) && parts.lead?.kind === 'word';
+  const mayBeLength = (rival: Figure): boolean =>
+    isNamed || (count ? !isBare(rival) || inches(rival) > inches(length) : !isBare(rival) && !isBare(length));
   const otherLengths = rivals
-    .filter(
-      (rival) => isUsable(rival) && (isNamed || (!isBare(rival) && (count !== undefined || !isBare(length)))),
-    )
+    .filter((rival) => isUsable(rival) && mayBeLength(rival))
+    .sort((a, b) => inches(b) - inches(a))
     .map((rival) =>
       option(
         rival.start < length.start ? 'Earlier length' : 'Later length',

@@ -41,7 +41,7 @@ export const stockHeading: Check = ({ terms, count, sizes }, { sign, value }) =>
 export const loneNumber: Check = (parts, length) => {
   const { terms, sizes, roles, count } = parts;
   if (count || length.kind === 'length' || !isBare(length)) return null;
-  if (isLabelFirst(parts)) return 'numbered-note';
+  if (isLabelFirst(parts) || roles.includes('street')) return 'numbered-note';
   const isFew = inches(length) <= (sizes.length > 0 ? LONGEST_BOARD_FEET : FEW);
   const isCounting = isFew ? sizes.length > 0 || terms.some(isPlural) : terms[2]?.text === 's';
   const isListNumber = terms[1]?.gap === '.' || terms[1]?.gap === ')';

@@ -18,6 +18,14 @@ function carrySizes(drafts: Draft[]): Draft[] {
   });
 }
 
+/** A name set off before the first cut is for all that have none: `Door 1: 81, 81, 36`. */
+function carryName({ terms, lead, length, count }: Parts, drafts: Draft[]): Draft[] {
+  const last = terms[terms.length - 1];
+  const isSetOff = [length, count].some((figure) => figure?.gap === ':' || figure?.gap === '-');
+  if (lead?.kind !== 'word' || !isSetOff || (last !== length && last !== count)) return drafts;
+  return drafts.map((draft) => ({ ...draft, label: draft.label ?? drafts[0]?.label ?? null }));
+}
+
 /** What one cut of a line leaves open about the others. */
 function sharedDoubt(cuts: Parts[]): Cause | null {
   const isSized = ({ sizes }: Parts): boolean => sizes.length > 0;
@@ -48,7 +56,7 @@ function readSeveral(source: string, cuts: Parts[], setting: Setting): Reading {
   // `1" dowel, 36" long` is one cut.
   if (first?.cause === 'tiny') return readCut(source, pickParts(cuts.flatMap(({ terms }) => terms)), setting);
   if (first) return doubt(first.cause, commonOptions(readings, first.options));
-  const drafts = (readings as Draft[][]).flat();
+  const drafts = carryName(cuts[0] as Parts, (readings as Draft[][]).flat());
   const cause = sharedDoubt(cuts);
   if (cause === null) return carrySizes(drafts);
   if (cause === 'shared-size') {

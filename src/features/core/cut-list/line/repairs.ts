@@ -6,6 +6,7 @@ const REPAIRS: [choice: string, slip: RegExp, correction: string][] = [
   ['Feet and inches', /(\d ?(?:'|ft\.?|feet))[ ,-]+(\d+)(?![\d/.])"?/gi, '$1 $2"'],
   ['Quantity first', /\b(\d+)[ -](\d\/\d"? *[x×])/i, '($1) $2'],
   ['Separate cuts', /([\d"'])(?: [/+|])? (?=\(\d+\) \d|\d[\d./]{0,6}"? ?(?:[@x×]|- ) ?\d)/gi, '$1; '],
+  ['Separate cuts', /([\d"'¼-¾⅐-⅞])(?: *\+ *| +)(?=\d+(?![\d/]))/g, '$1; '],
   ['List number', /^\d+[.)] +/, ''],
 ];
 

@@ -42,7 +42,7 @@ function readSuffix(number: Term, sign: Term | undefined, next: Term | undefined
   if (isTimes && ANY_WIDTH.test(next?.text ?? ''))
     return { ...merged('word', '', number, sign), role: 'vague' };
   // `2 each side` is more than 2.
-  const isEach = sign.text === 'each' && follows(next) && next.kind === 'word' && !next.role;
+  const isEach = /^ea(?:ch)?$/.test(sign.text) && follows(next) && next.kind === 'word' && !next.role;
   return signed(number, 'count', 'other', number, isEach ? number : sign);
 }
 

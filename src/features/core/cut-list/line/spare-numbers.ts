@@ -37,7 +37,7 @@ function isDescribed({ terms, count }: Parts, length: Figure, figure: Figure, in
   return isNamed || leadIn(terms, index)?.role === 'remark' || (figure.inBrackets && inches(figure) <= THIN);
 }
 
-/** `door 2`, or the `2 left` of `4 @ 30" (2 left, 2 right)`. */
+/** `door 2`, `Door 2: 81 1/4`, or the `2 left` of `4 @ 30" (2 left, 2 right)`. */
 function isNumbering(
   parts: Parts,
   length: Figure,
@@ -57,6 +57,7 @@ function isNumbering(
       figure.inBrackets && follows(next) && next.kind === 'word' && inches(figure) < inches(count);
     return isShare || (isName && !(isPlural(previous) && inches(figure) > FEW));
   }
+  if (isName && previous.role === 'place' && next === length && length.gap === ':') return true;
   const fits = stock === null || figure.value.ticks <= stock || inches(length) <= FEW;
   const couldBeLength = isBare(length) && inches(figure) > inches(length) && fits;
   return lead === length && isName && !isPlural(previous) && !couldBeLength;

@@ -9,7 +9,7 @@ const WORDS = {
   long: 'long lg length len',
   across: 'wide width thick thickness deep dia diameter',
   /** Makes the number before it an angle or a grade, and so no length. */
-  notLength: '° º deg degs degree degrees grit gauge ga lb lbs oz ply percent pitch',
+  notLength: '° º deg degs degree degrees grit gauge ga lb lbs oz percent pitch',
   spacing: 'oc o.c apart centers centres center',
   metric:
     'millimeter millimeters millimetre millimetres centimeter centimeters centimetre centimetres ' +
@@ -18,7 +18,7 @@ const WORDS = {
   /** Says that the quantity or the length is not quite as written. */
   multiplier: 'per every pair pairs set sets dozen doz twice doubled yard yards yd yds lf lin linear lineal',
   /** Suggests more than one piece, on a line that gives no quantity: `both legs`. */
-  vague: 'both several couple few many thirty forty fifty sixty hundred',
+  vague: 'both double dbl triple ply several couple few many thirty forty fifty sixty hundred',
   /** Makes the number after it a change to the cut: `plus 1 spare`. */
   arithmetic: 'plus minus less or',
   /** Starts a remark, whose numbers are not the cut's: `for 36" opening`. */
@@ -29,6 +29,8 @@ const WORDS = {
     'section part item no number option cabinet vanity',
   /** Is measured in a label: `3/4" dado`. */
   feature: 'hole holes pocket notch dado rabbet groove tenon tenons radius overhang gap reveal chamfer',
+  /** Ends the address of a job: `45 Oak Street`. */
+  street: 'st street ave avenue rd road dr drive ln lane blvd court cir circle hwy',
   /** Shows a sentence rather than a part's name. */
   prose: 'the you your is are be will it this that should',
   hardware:
@@ -36,6 +38,7 @@ const WORDS = {
     'hinge hinges caster casters wheels brackets hangers ties hooks knob knobs pulls handles slides ' +
     'eyebolt eyebolts turnbuckle turnbuckles straps flanges connectors rivets glides levelers bumpers led ' +
     'pins hairpin standards latch magnets fasteners biscuits glue paint stain caulk sandpaper rope chain cable ' +
+    'towel grab threaded banding prehung bifold fixture fixtures ' +
     'saw drill bit bits clamp clamps tape jig sander',
   sheet:
     'plywood osb mdf hardboard masonite melamine particleboard drywall sheetrock sheathing beadboard ' +
