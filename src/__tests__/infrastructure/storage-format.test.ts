@@ -81,3 +81,20 @@ test.each([
   await writesDone();
   expect(storage.values.size).toBe(0);
 });
+
+test.each([
+  ['pieces', [['24', null, 1]]],
+  ['pieces', [[24, 7, 1]]],
+  ['pieces', [null]],
+  ['boards', [[0, 1, -1, [0]]]],
+  ['boards', [[0, 1, 0, ['length']]]],
+  ['boards', [[0, 1, 0, [9]]]],
+  ['unplaced', 'none'],
+  ['cutBoards', [0.5]],
+])('a run whose %s are %j is reported, not shown', async (field, value) => {
+  const storage = memoryStorage();
+  const jobId = await addJob(await start(storage), '24');
+  const [key, text] = [...storage.values].find(([name]) => name.startsWith('runs'));
+  storage.values.set(key, JSON.stringify({ version: 1, data: { ...JSON.parse(text).data, [field]: value } }));
+  expect((await start(storage)).get().runs[jobId]).toEqual({ value: [], incomplete: true });
+});

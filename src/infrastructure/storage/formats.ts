@@ -12,7 +12,6 @@ export interface Format<Value> {
 
 const whole = z.int().check(z.minimum(0));
 const time = z.iso.datetime();
-const name = z.nullable(z.string());
 
 function formatOf<Value>(schema: z.ZodMiniType<Value>): Format<Value> {
   const record = z.object({ version: z.literal(VERSION), data: schema });
@@ -40,6 +39,21 @@ export const jobFormat = formatOf<Job>(
   }),
 );
 
+type PieceRow = [length: number, label: string | null, lineNo: number];
+type BoardRow = [material: number, kerfCount: number, offcut: number, pieces: number[]];
+
+// A job's runs can hold 100,000 numbers. Plain checks read them several times faster than a schema for each.
+const isWhole = (value: unknown): boolean => Number.isSafeInteger(value) && (value as number) >= 0;
+const isWholes = (values: unknown): boolean => Array.isArray(values) && values.every(isWhole);
+const isPieceRow = (row: unknown[]): boolean =>
+  isWhole(row[0]) && (row[1] === null || typeof row[1] === 'string') && isWhole(row[2]);
+const isBoardRow = (row: unknown[]): boolean =>
+  isWhole(row[0]) && isWhole(row[1]) && isWhole(row[2]) && isWholes(row[3]);
+
+const wholes = z.custom<number[]>(isWholes);
+const tableOf = <Row>(isRow: (row: unknown[]) => boolean): z.ZodMiniType<Row[]> =>
+  z.custom<Row[]>((rows) => Array.isArray(rows) && rows.every((row) => Array.isArray(row) && isRow(row)));
+
 /** A run lists each piece and material once, and its boards name them by position. */
 const compactRun = formatOf(
   z.object({
@@ -59,11 +73,11 @@ const compactRun = formatOf(
     kerfLoss: whole,
     waste: whole,
     yieldPct: z.number(),
-    materials: z.array(name),
-    pieces: z.array(z.tuple([whole, name, whole])),
-    boards: z.array(z.tuple([whole, whole, whole, z.array(z.number())])),
-    unplaced: z.array(z.number()),
-    cutBoards: z.array(whole),
+    materials: z.array(z.nullable(z.string())),
+    pieces: tableOf<PieceRow>(isPieceRow),
+    boards: tableOf<BoardRow>(isBoardRow),
+    unplaced: wholes,
+    cutBoards: wholes,
   }),
 );
 
