@@ -54,17 +54,13 @@ export function Field({ note, error, children, style, ...input }: FieldProps): R
         </View>
         <Input {...input} invalid={error !== null} style={[styles.beside, style]} />
       </Row>
-      {error !== null && <ErrorText message={error} />}
+      {error !== null && (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
       {children}
     </View>
-  );
-}
-
-export function ErrorText({ message }: { message: string }): ReactElement {
-  return (
-    <Text variant="small" tone="danger" role="alert">
-      {message}
-    </Text>
   );
 }
 

@@ -1,54 +1,63 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Field } from '@/components/field';
 import { Rule, Ticket } from '@/components/layout';
 import { jobNameError } from '@/features/core/job';
 import type { LengthFieldName } from '@/features/core/length/fields';
 import { LengthField } from '@/features/length-entry/length-field';
-import { useActions, useDisplayMode, useJobText } from '@/features/state/hooks';
+import { useDisplayMode, useJobText } from '@/features/state/hooks';
+
+function JobName({ jobId }: { jobId: string }): ReactElement {
+  const [name, setName] = useJobText(jobId, 'name');
+  return (
+    <Field
+      label="Job name"
+      value={name}
+      error={jobNameError(name)}
+      autoCapitalize="sentences"
+      returnKeyType="done"
+      onChangeText={setName}
+    />
+  );
+}
+
+function JobLength({ jobId, name }: { jobId: string; name: LengthFieldName }): ReactElement {
+  const [text, setText] = useJobText(jobId, name);
+  return <LengthField name={name} text={text} mode={useDisplayMode()} onChange={setText} />;
+}
+
+function BoardsOnHand({ jobId, error }: { jobId: string; error: string | null }): ReactElement {
+  const [count, setCount] = useJobText(jobId, 'boardsOnHand');
+  return (
+    <Field
+      label="Boards on hand"
+      note="Optional"
+      placeholder="Unlimited"
+      value={count}
+      error={error}
+      inputMode="numeric"
+      returnKeyType="done"
+      onChangeText={setCount}
+    />
+  );
+}
 
 interface Props {
   jobId: string;
   boardsOnHandError: string | null;
 }
 
-/** Everything about a job but its list. */
+/** Everything about a job but its list. Each field follows its own text, so a keystroke redraws one. */
 export const JobFields = memo(function JobFields({ jobId, boardsOnHandError }: Props): ReactElement {
-  const { editJob } = useActions();
-  const mode = useDisplayMode();
-  const name = useJobText(jobId, 'name');
-  const stock = useJobText(jobId, 'stock');
-  const kerf = useJobText(jobId, 'kerf');
-  const boardsOnHand = useJobText(jobId, 'boardsOnHand');
-  const setLength = useCallback(
-    (field: LengthFieldName, text: string) => editJob(jobId, { [field]: text }),
-    [editJob, jobId],
-  );
   return (
     <Ticket>
-      <Field
-        label="Job name"
-        value={name}
-        error={jobNameError(name)}
-        autoCapitalize="sentences"
-        returnKeyType="done"
-        onChangeText={(text) => editJob(jobId, { name: text })}
-      />
+      <JobName jobId={jobId} />
       <Rule />
-      <LengthField name="stock" text={stock} mode={mode} onChange={setLength} />
+      <JobLength jobId={jobId} name="stock" />
       <Rule />
-      <LengthField name="kerf" text={kerf} mode={mode} onChange={setLength} />
+      <JobLength jobId={jobId} name="kerf" />
       <Rule />
-      <Field
-        label="Boards on hand"
-        note="Optional"
-        placeholder="Unlimited"
-        value={boardsOnHand}
-        error={boardsOnHandError}
-        inputMode="numeric"
-        returnKeyType="done"
-        onChangeText={(text) => editJob(jobId, { boardsOnHand: text })}
-      />
+      <BoardsOnHand jobId={jobId} error={boardsOnHandError} />
     </Ticket>
   );
 });

@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { SPACE } from '@/components/theme';
 import { jobNameError } from '@/features/core/job';
 import type { Job } from '@/features/core/model';
-import { readJob } from '@/features/core/run/read-job';
+import { readJob, readList } from '@/features/core/run/read-job';
 import { LengthForm } from '@/features/length-entry/length-form';
 import { useActions } from '@/features/state/hooks';
 
@@ -24,7 +24,7 @@ import { useParsePanel } from './use-parse-panel';
 
 /** `job` may be a keystroke behind. The inputs follow the store themselves, so typing never waits for the parser. */
 export const JobForm = memo(function JobForm({ job }: { job: Job }): ReactElement {
-  const { id, name, stock, kerf, boardsOnHand, list } = job;
+  const { id, name, stock, list } = job;
   const { findJob, notify } = useActions();
   const form = useRef<FormListHandle>(null);
   const fieldsView = useRef<View>(null);
@@ -32,10 +32,8 @@ export const JobForm = memo(function JobForm({ job }: { job: Job }): ReactElemen
   const listInput = useRef<TextInput>(null);
   const justPasted = useRef(false);
 
-  const reading = useMemo(
-    () => readJob({ stock, kerf, boardsOnHand, list }),
-    [stock, kerf, boardsOnHand, list],
-  );
+  const cutList = useMemo(() => readList({ list, stock }), [list, stock]);
+  const reading = readJob(job, cutList);
   const nameError = jobNameError(name);
   const { rewrite, fixLine, undo } = useListRewrites(id);
   const showList = useCallback(() => form.current?.reveal(listView.current, 'top'), []);
@@ -43,13 +41,13 @@ export const JobForm = memo(function JobForm({ job }: { job: Job }): ReactElemen
   const goToLine = useCallback(
     (lineNo: number) => {
       const current = findJob(id);
-      const line = current && errorLineAt(readJob(current).list, lineNo);
+      const line = current && errorLineAt(readList(current), lineNo);
       if (line) selectText(listInput.current, line.start, line.start + line.raw.length);
       showList();
     },
     [findJob, id, showList],
   );
-  const panel = useParsePanel(reading.list, fixLine, goToLine);
+  const panel = useParsePanel(cutList, fixLine, goToLine);
 
   function paste(change: (text: string) => string): void {
     justPasted.current = true;
@@ -91,7 +89,7 @@ export const JobForm = memo(function JobForm({ job }: { job: Job }): ReactElemen
       <View ref={listView} collapsable={false} style={styles.list}>
         <Text variant="label">Cut list</Text>
         <ListInput ref={listInput} jobId={id} />
-        <ListSummary list={reading.list} />
+        <ListSummary list={cutList} />
       </View>
     </LengthForm>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { Input } from '@/components/field';
 import { SPACE } from '@/components/theme';
-import { useActions, useJobText } from '@/features/state/hooks';
+import { useJobText } from '@/features/state/hooks';
 
 interface Props {
   jobId: string;
@@ -11,8 +11,7 @@ interface Props {
 }
 
 export const ListInput = memo(function ListInput({ jobId, ref }: Props): ReactElement {
-  const { editJob } = useActions();
-  const list = useJobText(jobId, 'list');
+  const [list, setList] = useJobText(jobId, 'list');
   return (
     <Input
       ref={ref}
@@ -20,7 +19,7 @@ export const ListInput = memo(function ListInput({ jobId, ref }: Props): ReactEl
       multiline
       placeholder="Paste or type your cuts"
       value={list}
-      onChangeText={(text) => editJob(jobId, { list: text })}
+      onChangeText={setList}
       style={[styles.input, list === '' && styles.empty]}
     />
   );

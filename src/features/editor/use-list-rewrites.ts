@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { applyFix, applyFixToAll } from '@/features/core/cut-list/apply-fixes';
 import type { CutList, ErrorLine } from '@/features/core/cut-list/types';
-import { readJob } from '@/features/core/run/read-job';
+import { readList } from '@/features/core/run/read-job';
 import { selectJob } from '@/features/state/app-store';
 import { useActions, useAppState } from '@/features/state/hooks';
 
@@ -36,7 +36,7 @@ export function useListRewrites(jobId: string): ListRewrites {
   const fixLine = useCallback<FixLine>(
     (lineNo, kind, scope) => {
       const job = findJob(jobId);
-      const list = job && readJob(job).list;
+      const list = job && readList(job);
       const line = list && errorLineAt(list, lineNo);
       const fix = line?.fixes.find((offered) => offered.kind === kind);
       if (!list || !line || !fix) return;

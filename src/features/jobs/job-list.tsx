@@ -1,4 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { EmptyState } from '@/components/message';
@@ -6,6 +7,7 @@ import { page } from '@/components/screen';
 import { jobTitle } from '@/features/core/job';
 import { normalise } from '@/features/core/length/normalise';
 import type { Job } from '@/features/core/model';
+import { useAppState } from '@/features/state/hooks';
 
 import { JobRow } from './job-row';
 
@@ -13,12 +15,26 @@ import { JobRow } from './job-row';
 const searchable = (text: string): string => normalise(text).trim().toLowerCase();
 
 interface Props {
-  jobs: Job[];
   search: string;
   onDelete(job: Job): void;
 }
 
-export const JobList = memo(function JobList({ jobs, search, onDelete }: Props): ReactElement {
+/** Under another screen the list stands still, or it would redraw with each keystroke there. */
+function useJobsWhileInSight(): Job[] {
+  const inSight = useIsFocused();
+  const [lastSeen, setLastSeen] = useState<Job[]>([]);
+  const jobs = useAppState((state) => (inSight ? state.jobs : lastSeen));
+  if (jobs !== lastSeen) setLastSeen(jobs);
+  return jobs;
+}
+
+/** The rows follow a moment behind, so that no tap or keystroke waits for them. */
+export function JobList({ search, onDelete }: Props): ReactElement {
+  const jobs = useDeferredValue(useJobsWhileInSight());
+  return <JobRows jobs={jobs} search={useDeferredValue(search)} onDelete={onDelete} />;
+}
+
+const JobRows = memo(function JobRows({ jobs, search, onDelete }: Props & { jobs: Job[] }): ReactElement {
   if (jobs.length === 0) {
     return (
       <EmptyState

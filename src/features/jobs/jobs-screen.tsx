@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -14,17 +13,8 @@ import { go } from '@/navigation/links';
 
 import { JobList } from './job-list';
 
-/** Under another screen the list stands still, or it would redraw with each keystroke there. */
-function useJobsWhileInSight(): Job[] {
-  const inSight = useIsFocused();
-  const [lastSeen, setLastSeen] = useState<Job[]>([]);
-  const jobs = useAppState((state) => (inSight ? state.jobs : lastSeen));
-  if (jobs !== lastSeen) setLastSeen(jobs);
-  return jobs;
-}
-
 export function JobsScreen(): ReactElement {
-  const jobs = useJobsWhileInSight();
+  const hasJobs = useAppState((state) => state.jobs.length > 0);
   const incomplete = useAppState((state) => state.incomplete);
   const { createJob, deleteJob } = useActions();
   const [search, setSearch] = useState('');
@@ -41,7 +31,7 @@ export function JobsScreen(): ReactElement {
         {incomplete && (
           <Warning text="Some saved data could not be read. It is left as it is, and new work saves as usual." />
         )}
-        {jobs.length > 0 && (
+        {hasJobs && (
           <Input
             label="Search jobs"
             placeholder="Search jobs"
@@ -51,7 +41,7 @@ export function JobsScreen(): ReactElement {
           />
         )}
       </View>
-      <JobList jobs={jobs} search={useDeferredValue(search)} onDelete={setDeleting} />
+      <JobList search={search} onDelete={setDeleting} />
       <Footer>
         <Button title="New job" kind="primary" onPress={startJob} style={page.grow} />
       </Footer>

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -21,14 +21,14 @@ interface Props {
   /** As typed. Only the user's own edit changes it; the display mode changes how it is shown. */
   text: string;
   mode: DisplayMode;
-  onChange(name: LengthFieldName, text: string): void;
+  onChange(text: string): void;
   /** Called as the user starts to type over the value on show. */
   onBegin?(): void;
   errorSuffix?: string;
 }
 
 /** Stock length or kerf entry, inside a `LengthForm`. */
-export const LengthField = memo(function LengthField(props: Props): ReactElement {
+export function LengthField(props: Props): ReactElement {
   const { name, label = FIELD_RULES[name].title, text, mode, onChange, onBegin, errorSuffix } = props;
   const { format, range } = FIELD_RULES[name];
   const styles = useStyles();
@@ -43,14 +43,14 @@ export const LengthField = memo(function LengthField(props: Props): ReactElement
     onType(typed) {
       if (!typing) onBegin?.();
       setTyping(true);
-      onChange(name, typed);
+      onChange(typed);
     },
     onLeave: () => setTyping(false),
   });
 
   function choose(chosen: string): void {
     setTyping(false);
-    onChange(name, chosen);
+    onChange(chosen);
     startAfresh();
   }
 
@@ -84,7 +84,7 @@ export const LengthField = memo(function LengthField(props: Props): ReactElement
       />
     </View>
   );
-});
+}
 
 const useStyles = makeStyles((colors) => ({
   input: { ...TYPE.slab, fontSize: 20 },

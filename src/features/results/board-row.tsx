@@ -7,7 +7,7 @@ import { Text } from '@/components/text';
 import { BOX, makeStyles, MAX_WIDTH, SPACE } from '@/components/theme';
 import type { DisplayMode } from '@/features/core/length/format';
 import type { Plan } from '@/features/core/model';
-import { describeBoards, describeOffcut } from '@/features/core/run/describe';
+import { describeBoards, describeOffcut, describeRepeats } from '@/features/core/run/describe';
 import { countPieces, type BoardGroup } from '@/features/core/run/layout';
 
 import { barShape } from './bar-shape';
@@ -46,7 +46,11 @@ export const BoardRow = memo(function BoardRow({
       <Row style={styles.ends}>
         <Text variant="strong">
           {describeBoards(group)}
-          {count > 1 && <Text variant="figure" tone="accent">{`  ×${count}`}</Text>}
+          {count > 1 && (
+            <Text variant="figure" tone="accent">
+              {describeRepeats(group)}
+            </Text>
+          )}
         </Text>
         <Text variant="small" tone="muted">
           {describeOffcut(board, mode)}

@@ -3,10 +3,15 @@ import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text } from '@/components/text';
 import { COLORS, SchemeContext } from '@/components/theme';
-import { describeBoards, describeOffcut, describePiece } from '@/features/core/run/describe';
+import {
+  describeBoards,
+  describeMaterial,
+  describeOffcut,
+  describePiece,
+  describeRepeats,
+} from '@/features/core/run/describe';
 import { countPieces, type PieceCount } from '@/features/core/run/layout';
 import { factsOf, headlineOf, type Report } from '@/features/core/run/report';
-import { countOf } from '@/features/core/words';
 
 import { barShape } from './bar-shape';
 import { BoardBar } from './board-bar';
@@ -51,15 +56,17 @@ export function ImageSheet({ title, report, ...view }: Props): ReactElement {
             </Line>
           ))}
         </View>
-        {report.layout.map(({ heading, boardCount, groups }, index) => (
+        {report.layout.map((material, index) => (
           <Fragment key={index}>
-            {heading !== null && (
-              <Line variant="title" size={30}>{`${heading}: ${countOf(boardCount, 'board')}`}</Line>
+            {material.name !== null && (
+              <Line variant="title" size={30}>
+                {describeMaterial(material)}
+              </Line>
             )}
-            {groups.map((group) => (
+            {material.groups.map((group) => (
               <View key={group.first} style={styles.board}>
                 <View style={styles.caption}>
-                  <Line variant="strong">{`${describeBoards(group)}${group.count > 1 ? ` ×${group.count}` : ''}`}</Line>
+                  <Line variant="strong">{describeBoards(group) + describeRepeats(group)}</Line>
                   <Line style={styles.cuts}>{inOneLine(countPieces(group.board.pieces))}</Line>
                   <Line tone="muted">{describeOffcut(group.board, mode)}</Line>
                 </View>

@@ -5,6 +5,7 @@ import { page } from '@/components/screen';
 import { Heading, Text } from '@/components/text';
 import { SPACE } from '@/components/theme';
 import type { Run } from '@/features/core/model';
+import { describeMaterial } from '@/features/core/run/describe';
 import type { BoardGroup, PieceCount } from '@/features/core/run/layout';
 import type { Report } from '@/features/core/run/report';
 import { countOf } from '@/features/core/words';
@@ -17,10 +18,11 @@ import { PieceLine } from './piece-line';
 type Item = { heading: string } | { group: BoardGroup } | { toBuy: number } | { unplaced: PieceCount };
 
 function itemsOf({ layout, unplaced, boardsNeeded }: Report): Item[] {
-  const boards = layout.flatMap(({ heading, boardCount, groups }): Item[] => [
-    ...(heading === null ? [] : [{ heading: `${heading}: ${countOf(boardCount, 'board')}` }]),
-    ...groups.map((group) => ({ group })),
-  ]);
+  const boards = layout.flatMap((material): Item[] => {
+    const heading = describeMaterial(material);
+    const groups = material.groups.map((group) => ({ group }));
+    return heading === null ? groups : [{ heading }, ...groups];
+  });
   if (unplaced.length === 0) return boards;
   const toBuy = layout.reduce((left, { boardCount }) => left - boardCount, boardsNeeded);
   return [...boards, { toBuy }, ...unplaced.map((piece) => ({ unplaced: piece }))];

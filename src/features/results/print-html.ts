@@ -1,7 +1,17 @@
-import { describeBoards, describeOffcut, describePiece } from '@/features/core/run/describe';
-import { countPieces, type BoardGroup, type PieceCount } from '@/features/core/run/layout';
+import {
+  describeBoards,
+  describeMaterial,
+  describeOffcut,
+  describePiece,
+  describeRepeats,
+} from '@/features/core/run/describe';
+import {
+  countPieces,
+  type BoardGroup,
+  type MaterialLayout,
+  type PieceCount,
+} from '@/features/core/run/layout';
 import { factsOf, headlineOf, type Report } from '@/features/core/run/report';
-import { countOf } from '@/features/core/words';
 
 import { barShape } from './bar-shape';
 
@@ -40,18 +50,20 @@ function barHtml({ board }: BoardGroup, report: Report): string {
 function groupHtml(group: BoardGroup, report: Report): string {
   const { board, count } = group;
   return `<section><p><span class="offcut">${escape(describeOffcut(board, report.mode))}</span>
-<b>${describeBoards(group)}${count > 1 ? ` ×${count}` : ''}</b> &nbsp; ${'<span class="tick"></span>'.repeat(count)}</p>
+<b>${describeBoards(group)}${describeRepeats(group)}</b> &nbsp; ${'<span class="tick"></span>'.repeat(count)}</p>
 ${barHtml(group, report)}${cutsHtml(countPieces(board.pieces), report)}</section>`;
+}
+
+function materialHtml(material: MaterialLayout, report: Report): string {
+  const heading = describeMaterial(material);
+  const groups = material.groups.map((group) => groupHtml(group, report));
+  return (heading === null ? '' : `<h2>${escape(heading)}</h2>`) + groups.join('');
 }
 
 /** The cut sheet, in black and white. */
 export function printHtml(title: string, report: Report): string {
   const facts = factsOf(report).map((fact) => `<p>${escape(fact)}</p>`);
-  const materials = report.layout.map(
-    ({ heading, boardCount, groups }) =>
-      (heading === null ? '' : `<h2>${escape(heading)}: ${countOf(boardCount, 'board')}</h2>`) +
-      groups.map((group) => groupHtml(group, report)).join(''),
-  );
+  const materials = report.layout.map((material) => materialHtml(material, report));
   const unplaced = report.unplaced.length > 0 ? `<h2>Unplaced</h2>${cutsHtml(report.unplaced, report)}` : '';
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${escape(title)}</title><style>${STYLE}</style></head>
 <body><header><h1>${escape(title)}</h1><p class="count">${headlineOf(report)}</p>${facts.join('')}</header>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FigureCells } from '@/components/cells';
@@ -8,7 +8,7 @@ import { makeStyles, SPACE } from '@/components/theme';
 import { countOf, withCommas } from '@/features/core/words';
 import type { Report } from '@/features/core/run/report';
 
-export function RunSummary({ report }: { report: Report }): ReactElement {
+export const RunSummary = memo(function RunSummary({ report }: { report: Report }): ReactElement {
   const styles = useStyles();
   const { boardsNeeded, provedFewest, stock, materials, supply, unplaced } = report;
   return (
@@ -53,7 +53,7 @@ export function RunSummary({ report }: { report: Report }): ReactElement {
       )}
     </Ticket>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   head: { padding: SPACE.m, gap: SPACE.m },

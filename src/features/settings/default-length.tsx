@@ -24,7 +24,7 @@ export function DefaultLength({ name }: { name: LengthFieldName }): ReactElement
       mode={settings.displayMode}
       errorSuffix={`New jobs still use ${format(saved, settings.displayMode)}.`}
       onBegin={() => (before.current = saved)}
-      onChange={(_, typed) => {
+      onChange={(typed) => {
         setText(typed);
         changeSettings({ [SETTING[name]]: readLengthField(name, typed).value ?? before.current });
       }}

@@ -26,9 +26,12 @@ export const useDisplayMode = (): DisplayMode => useAppState((state) => state.se
 
 export const useJob = (jobId: string): Job | undefined => useAppState((state) => selectJob(state, jobId));
 
-/** One field of a job, for a part that should redraw only when that field changes. */
-export const useJobText = (jobId: string, field: 'name' | keyof JobInput): string =>
-  useAppState((state) => selectJob(state, jobId)?.[field] ?? '');
+/** One field of a job and its setter, for a part that should redraw only when that field changes. */
+export function useJobText(jobId: string, field: 'name' | keyof JobInput): [string, (text: string) => void] {
+  const { editJob } = useActions();
+  const text = useAppState((state) => selectJob(state, jobId)?.[field] ?? '');
+  return [text, (typed) => editJob(jobId, { [field]: typed })];
+}
 
 /** A job's runs, newest first: undefined while they load. */
 export function useRuns(jobId: string): Loaded<Run[]> | undefined {

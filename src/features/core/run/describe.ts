@@ -2,7 +2,7 @@ import { formatExact, formatFeet, formatKerf, formatLength, type DisplayMode } f
 import { FOOT } from '../length/ticks';
 import type { Board, Plan } from '../model';
 import { countOf } from '../words';
-import type { BoardGroup, PieceCount } from './layout';
+import type { BoardGroup, MaterialLayout, PieceCount } from './layout';
 
 export function describeStock({ stockLength, kerf, boards }: Plan, mode: DisplayMode): string {
   const materials = new Set(boards.map((board) => board.material));
@@ -16,6 +16,12 @@ export function describeSupply({ boardsNeeded, boardsOnHand }: Plan): string | n
   const spare = boardsOnHand - boardsNeeded;
   return `${boardsOnHand} on hand, ${spare < 0 ? `short by ${countOf(-spare, 'board')}` : `${spare} spare`}`;
 }
+
+/** Null when the layout needs no headings. */
+export const describeMaterial = ({ name, boardCount }: MaterialLayout): string | null =>
+  name === null ? null : `${name}: ${countOf(boardCount, 'board')}`;
+
+export const describeRepeats = ({ count }: BoardGroup): string => (count > 1 ? ` ×${count}` : '');
 
 export const describeBoards = ({ first, count }: BoardGroup): string =>
   count === 1 ? `Board ${first + 1}` : `Boards ${first + 1}–${first + count}`;

@@ -18,7 +18,7 @@ export interface BoardGroup {
 
 export interface MaterialLayout {
   /** Null when the plan has one material, or none. */
-  heading: string | null;
+  name: string | null;
   boardCount: number;
   groups: BoardGroup[];
 }
@@ -47,7 +47,7 @@ export function layOut(boards: Board[]): MaterialLayout[] {
   });
   const materials = groupBy(groups, ({ board }) => board.material);
   return [...materials].map(([material, ofMaterial]) => ({
-    heading: materials.size > 1 ? (material ?? 'No material named') : null,
+    name: materials.size > 1 ? (material ?? 'No material named') : null,
     boardCount: ofMaterial.reduce((sum, { count }) => sum + count, 0),
     groups: ofMaterial,
   }));

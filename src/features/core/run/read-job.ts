@@ -38,10 +38,13 @@ function readBoardsOnHand(typed: string, cuts: Cut[]): FieldReading<number | nul
   return { value: count, error: null };
 }
 
-export function readJob(input: JobInput): JobReading {
+export const readList = ({ list, stock }: Pick<JobInput, 'list' | 'stock'>): CutList =>
+  readCutList(list, readLengthField('stock', stock).value);
+
+/** Reading the list is the slow part, so a caller that has it already can pass it in. */
+export function readJob(input: JobInput, list: CutList = readList(input)): JobReading {
   const stock = readLengthField('stock', input.stock);
   const kerf = readLengthField('kerf', input.kerf);
-  const list = readCutList(input.list, stock.value);
   const onHand = readBoardsOnHand(input.boardsOnHand, list.cuts);
 
   const errors: InputError[] = [];

@@ -20,7 +20,7 @@ export interface Report extends Pick<Plan, 'boardsNeeded' | 'provedFewest' | 'st
 export function reportOf(plan: Plan, mode: DisplayMode): Report {
   const { boardsNeeded, provedFewest, stockLength, kerf, boards } = plan;
   const layout = layOut(boards);
-  const counts = layout.map(({ heading, boardCount }) => `${heading}: ${withCommas(boardCount)}`);
+  const counts = layout.map(({ name, boardCount }) => `${name}: ${withCommas(boardCount)}`);
   return {
     boardsNeeded,
     provedFewest,
