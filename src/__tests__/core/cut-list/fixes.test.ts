@@ -26,7 +26,7 @@ describe('one tap', () => {
     ['2x4', '2x4:', '2x4:'],
     ['2x4', '2" × 4', '2" x 4'],
     ['3 2x4x8 studs', '96" × 3', '2x4 @ 96" x 3 studs'],
-    ['Casing:', '[Casing]', '[Casing]'],
+    ['Casing:', 'Material [Casing]', '[Casing]'],
     ['8 screws', 'Skip', '# 8 screws'],
     ['2 @ 30" each side', '30" × 4', '30" x 4 # each side'],
     ['4 - 30, 2 - 20', '30" × 4, 20" × 2', '30" x 4\n20" x 2'],

@@ -4,7 +4,7 @@ import { MAX_LABEL_LENGTH, MAX_QTY } from './limits';
 /** Why a line stops the run. Lines with one cause can be fixed, or skipped, together. */
 export const MESSAGES = {
   ...FAULT_MESSAGES,
-  'too-long': 'This piece is longer than stock.',
+  'too-long': 'This piece is longer than stock. Check it, or choose a longer stock length.',
   zero: 'A length must be more than 0.',
   negative: 'A length cannot be negative. Is the dash a bullet?',
   'bad-quantity': `A quantity is a whole number from 1 to ${MAX_QTY}.`,
@@ -13,7 +13,7 @@ export const MESSAGES = {
   garbled: 'Some characters are unreadable. Copy the text again, or save its file as UTF-8.',
   'odd-digits': 'Some digits are raised or unusual. Type them plainly, as in 24 1/2.',
 
-  note: 'No length here. Is it a note, or another material?',
+  note: 'No length here. Is it a note to skip, or another material for the cuts below?',
   heading: 'This looks like a heading. Is it a note, a material or a cut?',
   'numbered-note': 'Is this number a length, or part of a name?',
   'no-length': 'A quantity with no length.',

@@ -61,9 +61,11 @@ function headingFor(text: string, source: string): string | null {
 
 function headingFixes({ cause, options }: Doubt, { prefix, text, source }: SourceLine): Fix[] {
   const mayBeHeading = MAY_BE_HEADING.includes(cause) || (cause === 'shopping' && options.length === 0);
-  const title = mayBeHeading ? headingFor(text, source) : null;
-  if (title === null) return [];
-  return [{ kind: `${cause}: heading`, title, kindTitle: 'Material heading', replacement: prefix + title }];
+  const heading = mayBeHeading ? headingFor(text, source) : null;
+  if (heading === null) return [];
+  // Brackets alone would not tell anyone that the cuts below get boards of their own.
+  const title = heading.startsWith('[') ? `Material ${heading}` : heading;
+  return [{ kind: `${cause}: heading`, title, kindTitle: 'Material heading', replacement: prefix + heading }];
 }
 
 /** The taps that settle a line, Skip last. */
