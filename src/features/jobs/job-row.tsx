@@ -88,6 +88,7 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', backgroundColor: colors.paper },
   name: { flex: 1, padding: SPACE.m },
   result: {
+    minWidth: '31%',
     maxWidth: '40%',
     padding: SPACE.s,
     alignItems: 'center',

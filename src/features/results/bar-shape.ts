@@ -18,8 +18,19 @@ export interface BarShape {
   labels: { x: number; width: number; text: string }[];
 }
 
-const WIDTH_OF_A_DIGIT = 0.6;
+/** In ems, for the bars' font. The print's is narrower. */
+const DIGIT_WIDTH = 0.6;
+const MARK_WIDTHS: Record<string, number> = { ' ': 0.25, '.': 0.3, '/': 0.45, '"': 0.5 };
+const MARGINS = 0.3;
+
 const round = (value: number): number => Math.round(value * 10) / 10;
+
+/** The length if it fits in so many ems, without its inch mark if need be. */
+function labelFor(length: string, ems: number): string | undefined {
+  const fits = (text: string): boolean =>
+    [...text].reduce((width, char) => width + (MARK_WIDTHS[char] ?? DIGIT_WIDTH), MARGINS) <= ems;
+  return [length, length.replace('"', '')].find(fits);
+}
 
 /** Diagonals, cut to the offcut by hand: patterns and clips do not survive every capture and printer. */
 function hatchPath(from: number, { width, height }: BarSize): string {
@@ -43,10 +54,9 @@ export function barShape(
   let kerfs = '';
   let position = 0;
   for (const { length } of board.pieces) {
-    const text = formatLength(length, mode);
     const width = length * scale;
-    if (text.length * size.fontSize * WIDTH_OF_A_DIGIT <= width)
-      labels.push({ x: position * scale, width, text });
+    const text = labelFor(formatLength(length, mode), width / size.fontSize);
+    if (text !== undefined) labels.push({ x: position * scale, width, text });
     position += length + kerf;
     if (position - kerf < stockLength) kerfs += `M${round((position - kerf / 2) * scale)} 0v${size.height}`;
   }
