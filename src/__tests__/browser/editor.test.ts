@@ -54,7 +54,7 @@ test('a mixed list with a heading and a hardware line is fixed by taps', async (
   await phone.paste('Cut list:\n4 - 2x4 @ 51"\n3 – 1×6 at 40”\n16 3/8" washers\nCasing:\n82x2');
   await phone.see('9 pieces, 2 errors');
   await fix(4, 'Skip');
-  await fix(5, '[Casing]');
+  await fix(5, 'Material [Casing]');
   await phone.run();
   await phone.seeBoards(8);
   expect(await phone.text('2x4: 4, 1x6: 2, Casing: 2').isVisible()).toBe(true);
