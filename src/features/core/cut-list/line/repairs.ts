@@ -10,9 +10,12 @@ const REPAIRS: [choice: string, slip: RegExp, correction: string][] = [
   ['List number', /^\d+[.)] +/, ''],
 ];
 
+/** Each repair costs another reading of the line, so these are spared: no numbers, two bare ones, or a page of text. */
+const PAST_REPAIR = /^(?:\D*$|\d+ \d+$|.{2000})/;
+
 /** The corrected forms of normalised text. */
 export function repairsOf(text: string): [choice: string, repaired: string][] {
-  if (!/\d/.test(text)) return [];
+  if (PAST_REPAIR.test(text)) return [];
   return REPAIRS.flatMap(([choice, slip, correction]): [string, string][] => {
     const repaired = text.replace(slip, correction);
     return repaired === text ? [] : [[choice, repaired]];
