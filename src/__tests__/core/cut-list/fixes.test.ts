@@ -34,6 +34,8 @@ describe('one tap', () => {
     ['24x3 30x2', '24" × 3, 30" × 2', '24" x 3\n30" x 2'],
     ['81" 80" 36"', '81" × 1, 80" × 1, 36" × 1', '81" x 1\n80" x 1\n36" x 1'],
     ['Qty,Length,Part\n,30,"top\nrail"\n2,20,leg', 'Skip', 'Qty,Length,Part\n# ,30,"top rail"\n2,20,leg'],
+    ['Part,Qty,Length\n#1,2,30', '30" × 2', 'Part,Qty,Length\nNo. 1,2,30'],
+    ['#2 pine 2x4 @ 30"', '30" × 1', '2x4 @ 30" x 1 # #2 pine'],
     ['Part\tQty\tLength\nleg\t\t30', '30" × 1', 'Part\tQty\tLength\nleg\t1\t30" x 1'],
     ['No.,Length,Part\n4,30,"leg, front"', '30" × 4', 'No.,Length,Part\n4,30" x 4,"leg, front"'],
   ])('%j by %s becomes %j', (text, title, fixed) => {

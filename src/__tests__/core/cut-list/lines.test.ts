@@ -112,6 +112,8 @@ describe('a line asks', () => {
     heading: ['36" door:', `From 2x4x8' stock`, `2x4x8'`],
     'no-length': ['24x', '30 pcs'],
     'size-alone': ['2x4', '2x4 blocks', '2x4 @ 16" on center', '## 2x4'],
+    'hash-number': ['#2 pine 2x4 @ 30"', '#2 2x4 @ 30" x4'],
+    'cell-error': ['#REF!\t24'],
     'unit-note': ['Units: mm'],
     sentence: ['Attach the legs 3" from the end'],
     summary: ['Total: 240"', 'Total 14 pieces', 'Kerf 1/8"', 'Length: 48"', 'Width 24"'],

@@ -18,6 +18,7 @@ export const MESSAGES = {
   'numbered-note': 'Is this number a length, or part of a name?',
   'no-length': 'A quantity with no length.',
   'size-alone': 'A lumber size with no length. Is it the material of the cuts below?',
+  'hash-number': 'A line that starts with # is skipped. If this is a cut, the # has to go.',
   'unit-note': 'This names a unit, but bare numbers are read as inches. Put a unit on each length.',
   sentence: 'This reads like a sentence. Is it a cut?',
   summary: 'This looks like a total or a note about the job, not a cut.',
@@ -38,6 +39,7 @@ export const MESSAGES = {
   'shared-size': 'Is the lumber size for every cut on this line?',
   'shared-quantity': 'Is the quantity for every length on this line?',
 
+  'cell-error': 'A cell holds a spreadsheet error. Fix it there and copy again, or type its value.',
   'empty-length': 'This row has no length.',
   'empty-quantity': 'This row has no quantity.',
   'unread-length': 'The length cell does not hold one length.',

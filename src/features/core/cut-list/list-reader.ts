@@ -1,5 +1,6 @@
 import type { Ticks } from '../length/ticks';
 import type { Cause } from './causes';
+import { doubtOfComment } from './hash-lines';
 import {
   isCutTitle,
   isPlainTitle,
@@ -76,7 +77,7 @@ export class ListReader {
     const { text, source } = line;
     if (text[0] !== '#' && GARBLED.test(text)) return doubt('garbled');
     if (this.tables.openAt(line)) return 'Table header';
-    if (text[0] === '#') return this.readComment(text);
+    if (text[0] === '#') return doubtOfComment(line, this.tables) ?? this.readComment(text);
     if (NO_CONTENT.test(text)) return 'Empty row';
     const named = readNamedHeading(text, source);
     if (named) return this.open(named);

@@ -40,6 +40,12 @@ export class Tables {
     return this.open === null && this.headers.size > 0;
   }
 
+  /** The rows of the open table start with a length or a quantity. */
+  get startsWithFigure(): boolean {
+    const role = this.open?.columns[0]?.role;
+    return role === 'length' || role === 'quantity';
+  }
+
   /** Opens the table that this line heads, if it heads one. */
   openAt(line: SourceLine): boolean {
     const header = this.headers.get(line);
