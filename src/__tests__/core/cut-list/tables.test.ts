@@ -104,3 +104,8 @@ test('rows after a cell with line breaks keep their line numbers', () => {
 test('an unclosed quote does not swallow the rows up to an inch mark', () => {
   expect(outcome('Part,Qty,Length\n"top,2,30\nleg,4,29",1,8')).toBe(`line 2: ${MESSAGES['open-quote']}`);
 });
+
+test('a second cut in a cell is never folded into the label of the first', () => {
+  expect(outcome('Room,Length\nHall,"30 rail\n24 leg"')).toBe(`line 2: ${MESSAGES['open-quote']}`);
+  expect(outcome('Casing\t"81x2 leg\n36 head"')).toBe('81x2, 36x1');
+});
