@@ -3,7 +3,7 @@ import type { SourceLine } from '../source-lines';
 
 const QUANTITY_HEADER = /^(?:# )?(?:qty|quantity|pcs|count)\W*$/i;
 const BARE_CELL = /^(?:# )?(\d+)$/;
-const LENGTH_CELL = /^[^,;]*\d[^,;]*["']$/;
+const LENGTH_CELL = /^[^,;\d]*\d[^,;]*["']$/;
 const SEVERAL = 2;
 
 /**
