@@ -10,7 +10,8 @@ export interface Format<Value> {
   read(text: string): Value;
 }
 
-const whole = z.int().check(z.minimum(0));
+const isWhole = (value: unknown): boolean => Number.isSafeInteger(value) && (value as number) >= 0;
+const whole = z.custom<number>(isWhole);
 const time = z.iso.datetime();
 
 function formatOf<Value>(schema: z.ZodMiniType<Value>): Format<Value> {
@@ -43,12 +44,11 @@ type PieceRow = [length: number, label: string | null, lineNo: number];
 type BoardRow = [material: number, kerfCount: number, offcut: number, pieces: number[]];
 
 // A job's runs can hold 100,000 numbers. Plain checks read them several times faster than a schema for each.
-const isWhole = (value: unknown): boolean => Number.isSafeInteger(value) && (value as number) >= 0;
 const isWholes = (values: unknown): boolean => Array.isArray(values) && values.every(isWhole);
 const isPieceRow = (row: unknown[]): boolean =>
-  isWhole(row[0]) && (row[1] === null || typeof row[1] === 'string') && isWhole(row[2]);
+  row.length === 3 && isWhole(row[0]) && (row[1] === null || typeof row[1] === 'string') && isWhole(row[2]);
 const isBoardRow = (row: unknown[]): boolean =>
-  isWhole(row[0]) && isWhole(row[1]) && isWhole(row[2]) && isWholes(row[3]);
+  row.length === 4 && isWhole(row[0]) && isWhole(row[1]) && isWhole(row[2]) && isWholes(row[3]);
 
 const wholes = z.custom<number[]>(isWholes);
 const tableOf = <Row>(isRow: (row: unknown[]) => boolean): z.ZodMiniType<Row[]> =>
