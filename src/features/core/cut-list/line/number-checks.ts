@@ -1,14 +1,13 @@
 import { LONGEST_BOARD_FEET } from '../sizes';
 import type { Check } from './parts';
 import { spareNumber } from './spare-numbers';
-import { FEW, follows, inches, isBare, isFigure, isPlural, type Figure, type Term } from './term';
+import { FEW, follows, inches, isBare, isEach, isFigure, isPlural, type Figure, type Term } from './term';
+import { OTHER_SIDES } from './vocabulary';
 
 /** A tape has no twelfths or ninetieths: `96 4/12` holds a pitch, and `4/30"` a quantity. */
 export const ODD_FRACTION = /\/(?!(?:16|32|64|128|100|1000)\b)(?!10\b)\d\d/;
 /** Singular, `Shelf 36 x 8` is more likely a length by a width than so many shelves. */
 const NARROWEST_PANEL = 6;
-/** The second word of `L/R` and `top/bottom`. */
-const OTHER_SIDE = /^(?:r|right|bottom|back|rear)$/;
 
 export const badNumber: Check = ({ terms, roles, isPlain }, length) => {
   const { unit, fault, form } = length.value;
@@ -69,21 +68,17 @@ export const hiddenCount: Check = ({ count, sizes: [size] }) =>
   !count && size && /^\d+ \d+\//.test(size.text) ? 'one-or-two' : null;
 
 /** `3 per door`, `2 each side`, `cut in half`, but not `4 @ 30" (2 per side)` or `each end`. */
-function isMultiplier(
-  { role, text, gap }: Term,
-  index: number,
-  terms: Term[],
-  count: Term | undefined,
-): boolean {
+function isMultiplier(term: Term, index: number, terms: Term[], count: Term | undefined): boolean {
+  const { role, text, gap } = term;
   const [previous, next] = [terms[index - 1], terms[index + 1]];
   const isOfEnds = /^(?:end|edge|face|miter|bevel)/.test(next?.text ?? '');
   if (text === 'per')
     return !(count && previous !== count && isBare(previous) && previous?.kind !== 'length');
-  if (text === 'each' || text === 'ea') return follows(next) && next.kind === 'word' && !isOfEnds;
+  if (isEach(term)) return follows(next) && next.kind === 'word' && !isOfEnds;
   if (text === 'half') return previous?.text === 'a' || previous?.text === 'in';
   if (text === 'into') return previous?.text === 'cut' || previous?.role === 'remark';
   if (count) return role === 'multiplier';
-  if ((gap === '/' || gap === '+') && OTHER_SIDE.test(text)) return true;
+  if ((gap === '/' || gap === '+') && OTHER_SIDES.includes(text)) return true;
   // `10 feet of trim` is a total, and `4 3/4" pieces` may be four of them.
   if (text === 'pieces' || (text === 'of' && previous?.value?.unit === 'ft')) return true;
   return (

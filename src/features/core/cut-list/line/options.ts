@@ -5,11 +5,15 @@ import { WIDEST_BOARD, widthName } from '../sizes';
 import { labelOf } from './label';
 import type { Parts } from './parts';
 import { inches, isBare, type Figure } from './term';
+import { OTHER_SIDES } from './vocabulary';
 
 /** More buttons than this would be a form to fill in. */
 const MOST_RIVALS = 2;
 /** Words that suggest a left and a right, or a pair. */
-const DOUBLING = /\b(?:per|each|ea|pairs?|both|twice|doubled?|dbl|right|bottom|back|rear|r)\b/i;
+const DOUBLING = new RegExp(
+  `\\b(?:per|each|ea|pairs?|both|twice|doubled?|dbl|${OTHER_SIDES.join('|')})\\b`,
+  'i',
+);
 
 /** The cut that results from taking these figures as its length and its quantity. */
 export function draftOf(

@@ -1,6 +1,6 @@
 import { WIDEST_BOARD, widthName } from '../sizes';
 import { readProducts } from './products';
-import { follows, inches, isBare, isFigure, merged, signed, takesNumber, type Term } from './term';
+import { follows, inches, isBare, isEach, isFigure, merged, signed, takesNumber, type Term } from './term';
 import { tokenise } from './tokenise';
 
 const isLooseBare = (term: Term | undefined): term is Term => term?.kind === 'number' && isBare(term);
@@ -42,8 +42,8 @@ function readSuffix(number: Term, sign: Term | undefined, next: Term | undefined
   if (isTimes && ANY_WIDTH.test(next?.text ?? ''))
     return { ...merged('word', '', number, sign), role: 'vague' };
   // `2 each side` is more than 2.
-  const isEach = /^ea(?:ch)?$/.test(sign.text) && follows(next) && next.kind === 'word' && !next.role;
-  return signed(number, 'count', 'other', number, isEach ? number : sign);
+  const isPerPlace = isEach(sign) && follows(next) && next.kind === 'word' && !next.role;
+  return signed(number, 'count', 'other', number, isPerPlace ? number : sign);
 }
 
 /**

@@ -45,6 +45,8 @@ export const isPlural = (term: Term | undefined): boolean =>
 export const isFiller = ({ kind, role }: Term): boolean =>
   kind === 'size' || kind === 'at' || role === 'filler' || role === 'pieces' || role === 'long';
 
+export const isEach = ({ text }: Term): boolean => text === 'each' || text === 'ea';
+
 /** A word that a number may belong to, as in `Door 2` and `Piece 2`. */
 export const takesNumber = (term: Term | undefined): boolean =>
   term?.role === 'place' || term?.text === 'board' || term?.text === 'piece';

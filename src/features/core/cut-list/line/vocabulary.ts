@@ -57,6 +57,9 @@ export const ROLES = new Map(
   ),
 );
 
+/** The second word of `L/R` and `top and bottom`. */
+export const OTHER_SIDES = ['r', 'right', 'bottom', 'back', 'rear'];
+
 export const SIGNS = new Map<string, 'times' | 'at'>([
   ['x', 'times'],
   ['×', 'times'],
